@@ -1,0 +1,6 @@
+export * from './artwork';
+export type { ColorName, Tone } from './colors';
+export * from './createThemedStyles';
+export * from './layout';
+export * from './theme';
+export * from './typography';

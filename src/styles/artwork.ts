@@ -17,31 +17,12 @@ export const fieldColors = {
     sky: '#829AB1',
 };
 
-const NAVY_FACE = { face: '#0B1F3A', ray: '#22334E', emblem: '#132240', ink: '#0B1F3A' };
-
-/** `light`, `base` and `dark` are the stops of the foil gradient; `ink` is text on the foil. */
-export const cardFinishes = {
-    bronze: { ...NAVY_FACE, light: '#F0B98A', base: '#C47F4A', dark: '#8A4F24' },
-    silver: { ...NAVY_FACE, light: '#F4F7FB', base: '#C3CDDA', dark: '#8493A8' },
-    gold: { ...NAVY_FACE, light: '#FFE49A', base: '#F0B93A', dark: '#C4850C' },
-    diamond: { ...NAVY_FACE, light: '#E6FDFF', base: '#8FE0F5', dark: '#8C8CF0' },
-    locked: {
-        face: '#E5E7EB',
-        ray: '#F1F2F4',
-        emblem: '#F3F4F6',
-        ink: '#4B5563',
-        light: '#E5E7EB',
-        base: '#C4C9D1',
-        dark: '#9CA3AF',
-    },
-};
-
 export const cardBackColors = {
-    border: '#7C8AA0',
     paper: '#F0EDE6',
     ink: '#0B1F3A',
     mutedInk: '#4B5563',
     track: '#C9C6BF',
+    earned: '#146C36',
 };
 
 export const medalColors = {

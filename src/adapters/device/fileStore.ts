@@ -1,0 +1,31 @@
+import { File, Paths } from 'expo-file-system';
+
+import { catchFailure } from '../catchFailure';
+import type { FileStore } from '../types';
+
+function findFile(name: string): File | null {
+    const file = new File(Paths.document, name);
+    return file.exists ? file : null;
+}
+
+export const fileStore: FileStore = {
+    saveFile: (sourceUri, name) =>
+        catchFailure(async () => {
+            const destination = new File(Paths.document, name);
+            await new File(sourceUri).copy(destination, { overwrite: true });
+            return { status: 'saved', bytes: destination.size };
+        }),
+
+    getFileUri: async (name) => findFile(name)?.uri ?? null,
+
+    deleteFile: async (name) => findFile(name)?.delete(),
+
+    async createUploadBody(name, mimeType) {
+        const file = findFile(name);
+        if (!file) return null;
+        const body = new FormData();
+        // React Native's XMLHttpRequest streams a `{ uri }` part from disk. The DOM typings do not describe such parts.
+        body.append('file', { uri: file.uri, name, type: mimeType } as unknown as Blob);
+        return body;
+    },
+};

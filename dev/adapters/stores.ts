@@ -1,10 +1,14 @@
 import { catchFailure } from '../../src/adapters/catchFailure';
-import type { FileStore, KeyValueStore } from '../../src/adapters/types';
+import type { FileStore, ListableStore } from '../../src/adapters/types';
 
 const CACHE_NAME = 'documents';
 
-export function createLocalStore(keyPrefix: string): KeyValueStore {
+export function createLocalStore(keyPrefix: string): ListableStore {
     return {
+        getAllKeys: async () =>
+            Object.keys(localStorage)
+                .filter((key) => key.startsWith(keyPrefix))
+                .map((key) => key.slice(keyPrefix.length)),
         getItem: async (key) => localStorage.getItem(keyPrefix + key),
         setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
         removeItem: async (key) => localStorage.removeItem(keyPrefix + key),

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
-import type { Adapters, FileStore, KeyValueStore } from '../adapters';
+import type { Adapters, FileStore, ListableStore } from '../adapters';
 
-function createMemoryStore(): KeyValueStore {
+function createMemoryStore(): ListableStore {
     const values = new Map<string, string>();
     return {
+        getAllKeys: async () => [...values.keys()],
         getItem: async (key) => values.get(key) ?? null,
         setItem: async (key, value) => void values.set(key, value),
         removeItem: async (key) => void values.delete(key),

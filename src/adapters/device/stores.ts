@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
-import type { KeyValueStore } from '../types';
+import type { KeyValueStore, ListableStore } from '../types';
 
 // The token is readable while the phone is locked, so that an upload can finish, and is never restored to another phone.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -12,4 +12,4 @@ export const secureStore: KeyValueStore = {
     removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };
 
-export const storage: KeyValueStore = AsyncStorage;
+export const storage: ListableStore = AsyncStorage;

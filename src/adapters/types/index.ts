@@ -4,7 +4,7 @@ import type { LocationProvider } from './location';
 import type { MapSurfaceProps } from './map';
 import type { MediaPicker, VideoCompressor } from './media';
 import type { Notifications, Sharing, SmsComposer } from './messaging';
-import type { FileStore, KeyValueStore } from './storage';
+import type { FileStore, KeyValueStore, ListableStore } from './storage';
 import type { Connectivity, Haptics, System } from './system';
 import type { DatePickerProps, PagerProps, VideoPlayerProps } from './views';
 
@@ -22,7 +22,7 @@ export interface Adapters {
     /** For the session token only. Values can survive a reinstall on iOS. */
     secureStore: KeyValueStore;
     /** For small JSON documents: Android allows about 2 MB per entry and 6 MB in total. */
-    storage: KeyValueStore;
+    storage: ListableStore;
     fileStore: FileStore;
     mediaPicker: MediaPicker;
     videoCompressor: VideoCompressor;

@@ -7,6 +7,10 @@ export interface KeyValueStore {
     removeItem(key: string): Promise<void>;
 }
 
+export interface ListableStore extends KeyValueStore {
+    getAllKeys(): Promise<readonly string[]>;
+}
+
 export type SaveFileResult = { status: 'saved'; bytes: number } | FailedResult;
 
 /** Files that survive restarts, addressed by relative name because iOS moves the documents directory on each update. */

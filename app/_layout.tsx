@@ -1,0 +1,4 @@
+export { RootLayout as default } from '../src/root/RootLayout';
+
+// Puts the tabs beneath a screen that a link opens on a cold start.
+export const unstable_settings = { anchor: '(tabs)' };

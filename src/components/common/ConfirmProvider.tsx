@@ -1,0 +1,88 @@
+import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native-paper';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createThemedStyles, radius, spacing } from '../../styles';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface ConfirmOptions {
+    title: string;
+    /** For a destructive action, names what is lost. */
+    message: string;
+    confirmLabel: string;
+    cancelLabel?: string;
+    destructive?: boolean;
+}
+
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+// Paper's Modal is an ordinary view. iOS cannot present a native modal while a sheet is still closing.
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
+    const styles = useStyles();
+    const [request, setRequest] = useState<ConfirmOptions & { resolve: (isConfirmed: boolean) => void }>();
+    const [isVisible, setIsVisible] = useState(false);
+    useAnnouncement(isVisible ? request?.title : undefined);
+
+    const confirm = useCallback<Confirm>((options) => {
+        Keyboard.dismiss();
+        setIsVisible(true);
+        return new Promise((resolve) => setRequest({ ...options, resolve }));
+    }, []);
+
+    function resolveRequest(isConfirmed: boolean): void {
+        setIsVisible(false);
+        request?.resolve(isConfirmed);
+    }
+
+    return (
+        <ConfirmContext value={confirm}>
+            <View importantForAccessibility={isVisible ? 'no-hide-descendants' : 'auto'} style={StyleSheet.absoluteFill}>
+                {children}
+            </View>
+            {request && (
+                <Modal visible={isVisible} onDismiss={() => resolveRequest(false)} contentContainerStyle={styles.dialog}>
+                    <ScrollView role="alertdialog" aria-label={request.title} bounces={false} contentContainerStyle={styles.content}>
+                        <Text role="heading" variant="heading">
+                            {request.title}
+                        </Text>
+                        <Text color="textMuted" style={styles.message}>
+                            {request.message}
+                        </Text>
+                        <Button
+                            label={request.confirmLabel}
+                            variant={request.destructive ? 'dangerFilled' : 'primary'}
+                            onPress={() => resolveRequest(true)}
+                        />
+                        <Button label={request.cancelLabel ?? 'Cancel'} variant="secondary" onPress={() => resolveRequest(false)} />
+                    </ScrollView>
+                </Modal>
+            )}
+        </ConfirmContext>
+    );
+}
+
+/** Returns a function that opens the dialog and resolves to whether the user confirmed. */
+export function useConfirm(): Confirm {
+    const confirm = use(ConfirmContext);
+    if (!confirm) {
+        throw new Error('useConfirm requires a ConfirmProvider ancestor');
+    }
+    return confirm;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    dialog: {
+        width: '88%',
+        maxWidth: 380,
+        maxHeight: '90%',
+        alignSelf: 'center',
+        backgroundColor: colors.surface,
+        borderRadius: radius.xl,
+    },
+    content: { gap: spacing.sm, padding: spacing.xl },
+    message: { marginBottom: spacing.md },
+}));

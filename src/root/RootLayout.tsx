@@ -1,0 +1,24 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+
+import { useAppTheme } from '../styles';
+import { useSessionSync } from './useSessionSync';
+
+export function RootLayout(): ReactElement {
+    const { colors, dark } = useAppTheme();
+    useSessionSync();
+
+    // Navigators paint this color behind a transition.
+    const navigationTheme = useMemo(() => {
+        const base = dark ? DarkTheme : DefaultTheme;
+        return { ...base, colors: { ...base.colors, background: colors.background } };
+    }, [colors, dark]);
+
+    return (
+        <ThemeProvider value={navigationTheme}>
+            <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="(tabs)" />
+            </Stack>
+        </ThemeProvider>
+    );
+}

@@ -57,6 +57,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createThemedStyles(({ colors }) => ({
     bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.outline },
-    tab: { flexGrow: 1, minWidth: 56, minHeight: 56, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
+    tab: {
+        flexGrow: 1,
+        minWidth: 56,
+        minHeight: 56,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: spacing.xs,
+    },
     label: { fontSize: 11 },
 }));

@@ -45,7 +45,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
             </View>
             {request && (
                 <Modal visible={isVisible} onDismiss={() => resolveRequest(false)} contentContainerStyle={styles.dialog}>
-                    <ScrollView role="alertdialog" aria-label={request.title} bounces={false} contentContainerStyle={styles.content}>
+                    <ScrollView
+                        role="alertdialog"
+                        aria-label={request.title}
+                        bounces={false}
+                        contentContainerStyle={styles.content}
+                    >
                         <Text role="heading" variant="heading">
                             {request.title}
                         </Text>

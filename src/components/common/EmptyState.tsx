@@ -19,7 +19,15 @@ export interface EmptyStateProps {
 }
 
 /** Fills and centers in its parent, and scrolls when it does not fit. */
-export function EmptyState({ artwork, icon, title, preserveCase, message, action, secondaryAction }: EmptyStateProps): ReactElement {
+export function EmptyState({
+    artwork,
+    icon,
+    title,
+    preserveCase,
+    message,
+    action,
+    secondaryAction,
+}: EmptyStateProps): ReactElement {
     const styles = useStyles();
 
     return (

@@ -52,7 +52,9 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
 
     const listFooter = (
         <>
-            {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" color={colors.textMuted} style={styles.status} />}
+            {query.isFetchingNextPage && (
+                <ActivityIndicator aria-label="Loading more" color={colors.textMuted} style={styles.status} />
+            )}
             {query.isFetchNextPageError && !query.isFetching && (
                 <Banner
                     tone="danger"

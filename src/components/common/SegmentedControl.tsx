@@ -28,7 +28,11 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
     const isHeader = variant === 'header';
 
     return (
-        <View role="radiogroup" aria-label={label} style={[styles.group, isHeader ? styles.headerGroup : styles.surfaceGroup, style]}>
+        <View
+            role="radiogroup"
+            aria-label={label}
+            style={[styles.group, isHeader ? styles.headerGroup : styles.surfaceGroup, style]}
+        >
             {options.map((option) => {
                 const isSelected = option.value === value;
                 const color = CONTENT_COLORS[variant][isSelected ? 'selected' : 'unselected'];

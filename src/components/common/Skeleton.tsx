@@ -15,7 +15,11 @@ interface SkeletonProps {
 /** One placeholder block. Compose several in the shape of the content. */
 export function Skeleton({ width = '100%', height = 16, borderRadius = radius.sm, onHeader, style }: SkeletonProps): ReactElement {
     const { colors } = useAppTheme();
-    return <View style={[{ width, height, borderRadius, backgroundColor: onHeader ? colors.headerControl : colors.skeleton }, style]} />;
+    return (
+        <View
+            style={[{ width, height, borderRadius, backgroundColor: onHeader ? colors.headerControl : colors.skeleton }, style]}
+        />
+    );
 }
 
 /** Pulses its skeleton blocks and exposes them to screen readers as one progress indicator. */

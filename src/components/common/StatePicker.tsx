@@ -37,7 +37,14 @@ function createOptions(includeAll: boolean): StateOption[] {
 }
 
 // Dropdown's own trigger and rows have no accessibility role, so both are rendered here.
-export function StatePicker({ value, onChange, includeAll = false, label = 'State', error, style }: StatePickerProps): ReactElement {
+export function StatePicker({
+    value,
+    onChange,
+    includeAll = false,
+    label = 'State',
+    error,
+    style,
+}: StatePickerProps): ReactElement {
     const { colors } = useAppTheme();
     const styles = useStyles();
     const { width } = useWindowDimensions();

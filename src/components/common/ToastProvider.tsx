@@ -45,7 +45,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
                     style={styles.toast}
                 >
                     <View style={styles.content}>
-                        <Icon name={isError ? 'alert-circle' : 'check-circle'} size={20} color={isError ? 'accent' : 'onHeaderVerified'} />
+                        <Icon
+                            name={isError ? 'alert-circle' : 'check-circle'}
+                            size={20}
+                            color={isError ? 'accent' : 'onHeaderVerified'}
+                        />
                         <Text variant="bodySmall" color="onHeader" style={styles.message}>
                             {toast.message}
                         </Text>

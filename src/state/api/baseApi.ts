@@ -8,8 +8,10 @@ const STALE_AFTER_S = 30;
 
 type RequestArguments = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'headers' | 'timeout'> & { body?: unknown };
 
-const axiosBaseQuery: BaseQueryFn<RequestArguments, unknown, ApiError> = ({ body, ...config }, { dispatch, signal }) =>
-    dispatch(sendRequest({ ...config, data: body, signal }));
+const axiosBaseQuery: BaseQueryFn<RequestArguments, unknown, ApiError> = async ({ body, ...config }, { dispatch, signal }) => {
+    const { data, error } = await dispatch(sendRequest({ ...config, data: body, signal }));
+    return error ? { error } : { data };
+};
 
 /** `api.generated.ts` injects the endpoints. */
 export const baseApi = createApi({

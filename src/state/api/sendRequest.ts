@@ -1,4 +1,4 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { Dispatch } from '@reduxjs/toolkit';
 import type { AxiosRequestConfig } from 'axios';
 
 import type { StoreDependencies } from '../dependencies';
@@ -8,11 +8,14 @@ import { type ApiError, toApiError } from './apiError';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 type RequestResult<Data> = { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
+type RequestThunk<Data> = (
+    dispatch: Dispatch,
+    getState: () => { session: SessionState },
+    dependencies: StoreDependencies
+) => Promise<RequestResult<Data>>;
 
 /** Sends one request with the session token and a default timeout. Never rejects. Ends a session that the server refuses. */
-export function sendRequest<Data>(
-    config: AxiosRequestConfig
-): ThunkAction<Promise<RequestResult<Data>>, { session: SessionState }, StoreDependencies, UnknownAction> {
+export function sendRequest<Data>(config: AxiosRequestConfig): RequestThunk<Data> {
     return async (dispatch, getState, { httpClient }) => {
         const token = selectToken(getState());
         try {

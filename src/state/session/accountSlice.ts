@@ -18,7 +18,11 @@ const accountSchema = z.object({
 });
 
 /** Cached so that a cold start without a connection stays signed in. */
-export const accountDocument = defineStoredDocument<Account | null>({ key: 'account', version: 1, schema: accountSchema.nullable() });
+export const accountDocument = defineStoredDocument<Account | null>({
+    key: 'account',
+    version: 1,
+    schema: accountSchema.nullable(),
+});
 
 const accountSlice = createSlice({
     name: 'account',

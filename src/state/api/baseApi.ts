@@ -1,6 +1,7 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 
+import type { AppDispatch } from '../store';
 import type { ApiError } from './apiError';
 import { sendRequest } from './sendRequest';
 
@@ -8,10 +9,8 @@ const STALE_AFTER_S = 30;
 
 type RequestArguments = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'headers' | 'timeout'> & { body?: unknown };
 
-const axiosBaseQuery: BaseQueryFn<RequestArguments, unknown, ApiError> = async ({ body, ...config }, { dispatch, signal }) => {
-    const { data, error } = await dispatch(sendRequest({ ...config, data: body, signal }));
-    return error ? { error } : { data };
-};
+const axiosBaseQuery: BaseQueryFn<RequestArguments, unknown, ApiError> = ({ body, ...config }, { dispatch, signal }) =>
+    (dispatch as AppDispatch)(sendRequest({ ...config, data: body, signal }));
 
 /** `api.generated.ts` injects the endpoints. */
 export const baseApi = createApi({

@@ -1,12 +1,12 @@
 import type { MapCamera, MapSize } from '../adapters/types';
 import { EARTH_RADIUS_M, type Position } from '../domain';
+import { RADIANS_PER_DEGREE } from './bearing';
 
 export const MIN_ZOOM = 10;
 /** The highest zoom that Google documents. One foot spans about 2.5 points there. */
 export const MAX_ZOOM = 20;
 
 const TILE_SIZE = 256;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Points from the top left corner of a map. */
 export interface Point {

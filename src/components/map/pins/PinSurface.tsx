@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { type MapShapes, type MapSurfaceProps, useAdapters } from '../../../adapters';
+import type { Position } from '../../../domain';
+import { getBearing } from '../../../utils/bearing';
+import { GridMap } from '../GridMap';
+import { createFlightLines, createLandingMarker, createPlateMarker, createRingLabels, createRings } from '../mapShapes';
+import { type PinPreview, usePinPreview } from './PinPreview';
+import type { PinState } from './pinState';
+
+const LABEL_STEP_DEGREES = 90;
+const LABEL_OFFSET_DEGREES = -20;
+
+interface PinSurfaceProps extends Omit<MapSurfaceProps, 'shapes' | 'isInteractive'> {
+    state: PinState;
+    ballpark: Position;
+}
+
+/** Faces the side of the field in use, in coarse steps so that the labels stay still while a pin is adjusted. */
+function getLabelBearing({ plate, landing }: PinState['pins'], ballpark: Position): number {
+    const bearing = getBearing(plate ?? ballpark, landing ?? ballpark);
+    return Math.round(bearing / LABEL_STEP_DEGREES) * LABEL_STEP_DEGREES + LABEL_OFFSET_DEGREES;
+}
+
+function getShapes(state: PinState, preview: PinPreview | null, ballpark: Position): MapShapes {
+    const { plate, landing } = preview ? { ...state.pins, [preview.pin]: preview.position } : state.pins;
+    if (!plate) return { circles: [], lines: [], markers: [] };
+
+    const activePin = preview?.pin ?? state.activePin;
+    return {
+        circles: createRings(plate),
+        lines: landing ? createFlightLines(plate, landing) : [],
+        markers: [
+            ...createRingLabels(plate, getLabelBearing(state.pins, ballpark)),
+            createPlateMarker(plate, activePin === 'plate'),
+            ...(landing ? [createLandingMarker(landing, activePin === 'landing')] : []),
+        ],
+    };
+}
+
+/** The satellite map or the grid, with the pins, line and rings. The map draws them itself, so they stay in step with a pan. */
+export function PinSurface({ state, ballpark, ...props }: PinSurfaceProps): ReactElement {
+    const { SatelliteMap } = useAdapters();
+    const shapes = getShapes(state, usePinPreview(), ballpark);
+
+    if (state.surface === 'grid') return <GridMap {...props} origin={ballpark} shapes={shapes} isInteractive />;
+    return <SatelliteMap {...props} shapes={shapes} isInteractive />;
+}

@@ -1,12 +1,16 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 
 import type { Position } from '../../../domain';
-import type { PinName } from './pinState';
+import type { PinName, Pins } from './pinState';
 
 /** A pin in motion under a drag or a held nudge button. It enters the pin state and its undo history on release. */
 export interface PinPreview {
     pin: PinName;
     position: Position;
+}
+
+export function applyPreview(pins: Pins, preview: PinPreview | null): Pins {
+    return preview ? { ...pins, [preview.pin]: preview.position } : pins;
 }
 
 // Two contexts, so that a component that only starts a preview does not render on each frame of it.

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDistanceFt, isDistanceInRange, MAX_DISTANCE_FT, MIN_DISTANCE_FT } from '../../../domain';
 import { type ColorName, COMPACT_FONT_SCALE } from '../../../styles';
 import { Distance, Text } from '../../common';
-import { usePinPreview } from './PinPreview';
+import { applyPreview, usePinPreview } from './PinPreview';
 import type { PinState } from './pinState';
 
 const LANDING_RULE = 'Where the ball first came down, without roll.';
@@ -28,7 +28,7 @@ function getInstruction({ pins, activePin, suggestedPlate }: PinState): { title:
 /** The next instruction until both pins are placed, then the live distance. */
 export function PinReadout({ state, rankPreview }: { state: PinState; rankPreview: ReactNode }): ReactElement {
     const preview = usePinPreview();
-    const { plate, landing } = preview ? { ...state.pins, [preview.pin]: preview.position } : state.pins;
+    const { plate, landing } = applyPreview(state.pins, preview);
 
     if (!plate || !landing) {
         const { title, detail } = getInstruction(state);

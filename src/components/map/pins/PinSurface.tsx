@@ -5,7 +5,7 @@ import type { Position } from '../../../domain';
 import { getBearing } from '../../../utils/bearing';
 import { GridMap } from '../GridMap';
 import { createFlightLines, createLandingMarker, createPlateMarker, createRingLabels, createRings } from '../mapShapes';
-import { type PinPreview, usePinPreview } from './PinPreview';
+import { applyPreview, type PinPreview, usePinPreview } from './PinPreview';
 import type { PinState } from './pinState';
 
 const LABEL_STEP_DEGREES = 90;
@@ -23,7 +23,7 @@ function getLabelBearing({ plate, landing }: PinState['pins'], ballpark: Positio
 }
 
 function getShapes(state: PinState, preview: PinPreview | null, ballpark: Position): MapShapes {
-    const { plate, landing } = preview ? { ...state.pins, [preview.pin]: preview.position } : state.pins;
+    const { plate, landing } = applyPreview(state.pins, preview);
     if (!plate) return { circles: [], lines: [], markers: [] };
 
     const activePin = preview?.pin ?? state.activePin;

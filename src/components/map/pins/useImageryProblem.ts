@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useAdapters } from '../../../adapters';
+import { useAppSelector } from '../../../state/hooks';
+import { selectIsOnline } from '../../../state/network/networkSlice';
 
 const LOAD_TIMEOUT_MS = 10_000;
 
@@ -11,12 +12,9 @@ interface ImageryStatus {
 
 /** The map has no error event, and iOS reports a load even when tiles fail, so being offline always counts as a problem. */
 export function useImageryProblem(): ImageryStatus {
-    const { connectivity } = useAdapters();
-    const [isOnline, setIsOnline] = useState(true);
+    const isOnline = useAppSelector(selectIsOnline);
     const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'timeout'>('loading');
     const recordLoad = useCallback(() => setLoadState('loaded'), []);
-
-    useEffect(() => connectivity.subscribeToOnline(setIsOnline), [connectivity]);
 
     useEffect(() => {
         if (loadState !== 'loading') return;

@@ -55,6 +55,7 @@ export const ERROR_STATUSES = {
     witness_is_owner: 422,
 
     own_content: 403,
+    block_limit_reached: 422,
     invalid_status_transition: 409,
     stale_revision: 409,
 } as const;

@@ -1,7 +1,8 @@
 import { MAX_NAME_LENGTH } from './limits.ts';
 
 // Hermes has no Intl.Segmenter, so a grapheme is matched as a letter followed by its combining marks.
-const FIRST_LETTER_PATTERN = /\p{L}\p{M}*/u;
+// Modifier letters, such as the Hawaiian ʻokina, are not initials.
+const FIRST_LETTER_PATTERN = /(?!\p{Lm})\p{L}\p{M}*/u;
 const NAME_PATTERN = /^[\p{L}\p{M} .,'’‘·‐-]+$/u;
 
 /** Applies NFC, trims, and collapses each run of whitespace to one space. */

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+
+import type { AppContext } from '../context.ts';
+import type { Database } from '../database/database.ts';
+
+export interface Job {
+    name: string;
+    /** A five-field cron schedule, for a job that also runs periodically. */
+    schedule?: string;
+    /** Throwing retries the job with exponential back-off. */
+    run(context: AppContext, payload: unknown): Promise<void>;
+}
+
+interface JobOptions {
+    /** Jobs with the same queue name run one at a time. */
+    queueName?: string;
+    maxAttempts?: number;
+    /** Replaces a waiting job that has the same key. */
+    jobKey?: string;
+}
+
+/** Called with a transaction, the job exists only if that transaction commits. Payloads hold ids, never personal data. */
+export async function enqueueJob(db: Database, name: string, payload: object = {}, options: JobOptions = {}): Promise<void> {
+    await sql`
+        SELECT graphile_worker.add_job(
+            ${name},
+            ${JSON.stringify(payload)}::json,
+            queue_name => ${options.queueName ?? null},
+            max_attempts => ${options.maxAttempts ?? null},
+            job_key => ${options.jobKey ?? null}
+        )`.execute(db);
+}

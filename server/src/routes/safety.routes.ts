@@ -1,0 +1,4 @@
+import type { AppContext } from '../context.ts';
+import type { ApiRouter } from './apiRouter.ts';
+
+export function registerSafetyRoutes(api: ApiRouter, context: AppContext): void {}

@@ -1,0 +1,73 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAdapters } from '../../adapters';
+import type { MediaItem } from '../../state/api';
+import { createThemedStyles, radius, spacing } from '../../styles';
+import { describeMedia } from './mediaText';
+import { MediaThumbnail } from './MediaThumbnail';
+import { MediaViewer } from './MediaViewer';
+
+interface MediaCarouselProps {
+    items: readonly MediaItem[];
+    /** A control for the visible item, drawn in the top right corner. */
+    renderAction?: (item: MediaItem) => ReactNode;
+}
+
+/** Swipeable previews. A tap opens the full-screen viewer, which plays video. */
+export function MediaCarousel({ items, renderAction }: MediaCarouselProps): ReactElement | null {
+    const { Pager } = useAdapters();
+    const styles = useStyles();
+    const [selectedIndex, setSelectedIndex] = useState(0);
+    const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+    // A refetch can remove the selected item.
+    const pageIndex = Math.min(selectedIndex, items.length - 1);
+    const visibleItem = items[pageIndex];
+
+    if (!visibleItem) {
+        return null;
+    }
+    return (
+        <View style={styles.carousel}>
+            <Pager pageIndex={pageIndex} onPageChange={setSelectedIndex} style={StyleSheet.absoluteFill}>
+                {items.map((item, index) => (
+                    <View key={item.id} collapsable={false} style={styles.page}>
+                        <MediaThumbnail
+                            media={item}
+                            label={`${item.kind === 'video' ? 'Play' : 'Open'} ${describeMedia(item, index, items.length)}`}
+                            onPress={() => setViewerIndex(index)}
+                            style={styles.page}
+                        />
+                    </View>
+                ))}
+            </Pager>
+            {renderAction && <View style={styles.action}>{renderAction(visibleItem)}</View>}
+            {items.length > 1 && (
+                <View aria-hidden style={styles.dots}>
+                    {items.map(({ id }, index) => (
+                        <View key={id} style={[styles.dot, index === pageIndex && styles.selectedDot]} />
+                    ))}
+                </View>
+            )}
+            {viewerIndex !== null && <MediaViewer items={items} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />}
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    carousel: { width: '100%', aspectRatio: 3 / 2, alignItems: 'center', overflow: 'hidden', borderRadius: radius.lg },
+    page: { flex: 1, borderRadius: 0 },
+    action: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+    dots: {
+        position: 'absolute',
+        bottom: spacing.sm,
+        flexDirection: 'row',
+        gap: spacing.xs,
+        padding: 6,
+        borderRadius: radius.pill,
+        backgroundColor: colors.overlay,
+        pointerEvents: 'none',
+    },
+    dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.onHeaderMuted },
+    selectedDot: { width: 16, backgroundColor: colors.accent },
+}));

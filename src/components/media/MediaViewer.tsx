@@ -1,0 +1,126 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Modal, View } from 'react-native';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAdapters } from '../../adapters';
+import type { MediaItem } from '../../state/api';
+import { createThemedStyles, spacing } from '../../styles';
+import { Button, IconButton, Text } from '../common';
+import { MediaImage } from './MediaImage';
+import { describeMedia } from './mediaText';
+import { useMediaSource } from './useMediaSource';
+
+function VideoPage({ mediaId, label }: { mediaId: string; label: string }): ReactElement {
+    const { VideoPlayer } = useAdapters();
+    const styles = useStyles();
+    const source = useMediaSource(mediaId, 'content');
+    const [hasFailed, setHasFailed] = useState(false);
+
+    if (hasFailed) {
+        return (
+            <View style={styles.error}>
+                <Text color="onMedia" align="center">
+                    This video didn&apos;t play. Check your connection and try again.
+                </Text>
+                <Button variant="header" icon="refresh" label="Retry" onPress={() => setHasFailed(false)} />
+            </View>
+        );
+    }
+    return <VideoPlayer {...source} isPlaying accessibilityLabel={label} onError={() => setHasFailed(true)} style={styles.page} />;
+}
+
+interface MediaViewerProps<Item extends MediaItem> {
+    items: readonly Item[];
+    initialIndex: number;
+    onClose: () => void;
+    /** Rendered below the visible item. */
+    renderFooter?: (item: Item) => ReactNode;
+}
+
+function ViewerContent<Item extends MediaItem>({
+    items,
+    initialIndex,
+    onClose,
+    renderFooter,
+}: MediaViewerProps<Item>): ReactElement {
+    const { Pager } = useAdapters();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const [pageIndex, setPageIndex] = useState(initialIndex);
+    const visibleItem = items[pageIndex];
+
+    // Only the visible page loads a full photo or a player.
+    function renderPage(item: Item, index: number): ReactElement {
+        const label = describeMedia(item, index, items.length);
+        const isVisible = index === pageIndex;
+        return (
+            <View key={item.id} collapsable={false} style={styles.page}>
+                {isVisible && item.kind === 'video' ? (
+                    <VideoPage mediaId={item.id} label={label} />
+                ) : (
+                    <MediaImage mediaId={item.id} variant="thumbnail" contentFit="contain" />
+                )}
+                {isVisible && item.kind === 'photo' && (
+                    <MediaImage mediaId={item.id} variant="content" contentFit="contain" label={label} />
+                )}
+            </View>
+        );
+    }
+
+    return (
+        <View onAccessibilityEscape={onClose} style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+            <View style={styles.toolbar}>
+                <IconButton variant="header" icon="close" label="Close" onPress={onClose} />
+                {items.length > 1 && (
+                    <View style={styles.stepper}>
+                        <IconButton
+                            variant="header"
+                            icon="chevron-left"
+                            label="Previous"
+                            disabled={pageIndex === 0}
+                            onPress={() => setPageIndex(pageIndex - 1)}
+                        />
+                        <Text variant="label" color="onMedia">{`${pageIndex + 1} of ${items.length}`}</Text>
+                        <IconButton
+                            variant="header"
+                            icon="chevron-right"
+                            label="Next"
+                            disabled={pageIndex === items.length - 1}
+                            onPress={() => setPageIndex(pageIndex + 1)}
+                        />
+                    </View>
+                )}
+            </View>
+            <Pager pageIndex={pageIndex} onPageChange={setPageIndex} style={styles.page}>
+                {items.map(renderPage)}
+            </Pager>
+            <View style={styles.footer}>{visibleItem && renderFooter?.(visibleItem)}</View>
+        </View>
+    );
+}
+
+/** Full-screen photos and video. It is open while mounted. */
+export function MediaViewer<Item extends MediaItem>(props: MediaViewerProps<Item>): ReactElement {
+    return (
+        <Modal
+            aria-label="Photos and video"
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType="fade"
+            onRequestClose={props.onClose}
+        >
+            <SafeAreaProvider>
+                <ViewerContent {...props} />
+            </SafeAreaProvider>
+        </Modal>
+    );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    viewer: { flex: 1, backgroundColor: colors.mediaBackground },
+    toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.sm },
+    stepper: { flexDirection: 'row', alignItems: 'center' },
+    page: { flex: 1 },
+    footer: { padding: spacing.lg },
+    error: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
+}));

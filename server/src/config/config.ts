@@ -11,7 +11,7 @@ export function resolveUserPath(userPath: string): string {
     return path.resolve(process.env.INIT_CWD ?? process.cwd(), userPath);
 }
 
-const pathSchema = z.string().transform(resolveUserPath);
+export const pathSchema = z.string().transform(resolveUserPath);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 

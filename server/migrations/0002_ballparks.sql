@@ -19,9 +19,10 @@ CREATE FUNCTION is_generated_name(name text) RETURNS boolean LANGUAGE sql IMMUTA
 RETURN name ~ '^Baseball field($| in | near )';
 
 -- Weight A marks the words of a real name. The state code stays upper case, so that no typed prefix matches it.
-CREATE FUNCTION build_search_vector(name text, city text, state state_code) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
+CREATE FUNCTION build_search_vector(name text, other_text text, state state_code) RETURNS tsvector
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN setweight(split_search_words(name), CASE WHEN is_generated_name(name) THEN 'D' ELSE 'A' END::"char")
-    || split_search_words(city)
+    || split_search_words(other_text)
     || (state::text || ':1')::tsvector;
 
 -- Mercator preserves local shape, so planar nearest-neighbor order equals the order on the ground.
@@ -33,6 +34,8 @@ CREATE TABLE ballparks (
     -- Null for a field that a user added.
     source_id text UNIQUE,
     name text NOT NULL CHECK (name <> ''),
+    -- The name of the starter ballpark that this row replaced. Search matches it too.
+    alternate_name text NOT NULL DEFAULT '',
     city text NOT NULL,
     state state_code NOT NULL,
     lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
@@ -40,7 +43,7 @@ CREATE TABLE ballparks (
     -- Set while a field that a user added is private; cleared when a home run there is approved.
     owner_account_id uuid REFERENCES accounts ON DELETE CASCADE,
     idempotency_key text,
-    search_vector tsvector NOT NULL GENERATED ALWAYS AS (build_search_vector(name, city, state)) STORED
+    search_vector tsvector NOT NULL GENERATED ALWAYS AS (build_search_vector(name, alternate_name || ' ' || city, state)) STORED
 );
 CREATE UNIQUE INDEX ballparks_owner_index ON ballparks (owner_account_id, idempotency_key) WHERE owner_account_id IS NOT NULL;
 -- Every search would scan a pending list, and the table is rarely written.

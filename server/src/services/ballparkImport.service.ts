@@ -56,7 +56,7 @@ async function mergeStarterBallparks(transaction: DatabaseTransaction, records: 
         if (!match) continue;
         await transaction
             .updateTable('ballparks')
-            .set({ sourceId: match.sourceId })
+            .set({ sourceId: match.sourceId, alternateName: starter.name })
             .where('id', '=', starter.id)
             .where((eb) => eb.not(eb.exists(eb.selectFrom('ballparks').select('id').where('sourceId', '=', match.sourceId))))
             .execute();

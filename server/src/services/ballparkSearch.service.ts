@@ -14,8 +14,8 @@ import {
 } from './ballparkSearchTerms.service.ts';
 
 const MAX_RESULT_COUNT = 20;
-/** With fewer results than this, the query may hold a typo. */
-const MIN_RESULT_COUNT = 5;
+/** A word that matches at most this many ballparks may be a typo that the data has too. */
+const MAX_TYPO_MATCH_COUNT = 3;
 /** A term with at most this many matches is looked up in the text index, and all of its rows are ranked. */
 const MAX_RARE_MATCH_COUNT = 2500;
 /** A query of frequent terms is first tried on this many rows: the nearest ones, or an arbitrary sample. */
@@ -66,32 +66,29 @@ function selectSample(position: Position | undefined): RawBuilder<unknown> {
     return sql`SELECT * FROM ballparks ORDER BY ${position ? getProjectedDistance(position) : sql`id`} LIMIT ${SAMPLE_ROW_COUNT}`;
 }
 
-async function findMatches(scope: SearchScope, terms: SearchTerm[]): Promise<BallparkRow[]> {
+async function findMatches(scope: SearchScope, terms: SearchTerm[]): Promise<{ rows: BallparkRow[]; rarestMatchCount: number }> {
     const rarest = await findRarestTerm(scope.db, terms);
-    if (!rarest) {
-        return [];
-    }
-    if (rarest.matchCount <= MAX_RARE_MATCH_COUNT) {
-        return rankCandidates(scope, terms, selectByIndex([rarest.term]));
+    if (!rarest) return { rows: [], rarestMatchCount: 0 };
+    const rarestMatchCount = rarest.matchCount;
+    if (rarestMatchCount <= MAX_RARE_MATCH_COUNT) {
+        return { rows: await rankCandidates(scope, terms, selectByIndex([rarest.term])), rarestMatchCount };
     }
     const sampledRows = await rankCandidates(scope, terms, selectSample(scope.position));
-    return sampledRows.length === MAX_RESULT_COUNT ? sampledRows : rankCandidates(scope, terms, selectByIndex(terms));
+    const rows = sampledRows.length === MAX_RESULT_COUNT ? sampledRows : await rankCandidates(scope, terms, selectByIndex(terms));
+    return { rows, rarestMatchCount };
 }
 
 /** Matches as typed, then matches with one typo per word, and only without either, matches that ignore generic words. */
 async function findByText(scope: SearchScope, text: string): Promise<BallparkRow[]> {
     const terms = await parseTerms(scope.db, text);
-    const exactRows = await findMatches(scope, terms);
-    if (exactRows.length >= MIN_RESULT_COUNT) {
-        return exactRows;
-    }
+    const exact = await findMatches(scope, terms);
+    if (exact.rows.length > 0 && exact.rarestMatchCount > MAX_TYPO_MATCH_COUNT) return exact.rows;
+
     const correctedTerms = await addCorrections(scope.db, terms);
-    const correctedRows = await findMatches(scope, correctedTerms);
-    if (correctedRows.length === 0) {
-        return findMatches(scope, removeGenericTerms(correctedTerms));
-    }
-    const additionalRows = correctedRows.filter((row) => !exactRows.some(({ id }) => id === row.id));
-    return [...exactRows, ...additionalRows].slice(0, MAX_RESULT_COUNT);
+    const corrected = await findMatches(scope, correctedTerms);
+    if (corrected.rows.length === 0) return (await findMatches(scope, removeGenericTerms(correctedTerms))).rows;
+    const additionalRows = corrected.rows.filter((row) => !exact.rows.some(({ id }) => id === row.id));
+    return [...exact.rows, ...additionalRows].slice(0, MAX_RESULT_COUNT);
 }
 
 export function findNearestBallparks(

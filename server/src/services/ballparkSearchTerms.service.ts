@@ -69,10 +69,12 @@ function listSingleEdits(word: string): string[] {
 /** Adds to each term the stored words and the state names that are one typo away. */
 export async function addCorrections(db: Database, terms: SearchTerm[]): Promise<SearchTerm[]> {
     const editsByTerm = terms.map(({ word }) => new Set(listSingleEdits(word)));
+    const spellings = editsByTerm.flatMap((edits) => [...edits]).join(' ');
     const knownWords = await db
         .selectFrom('ballparkWords')
         .select('word')
-        .where('word', '=', sql<string>`ANY(${editsByTerm.flatMap((edits) => [...edits])})`)
+        // The subquery hides the list from the planner, which would estimate each of its elements.
+        .where('word', '=', sql<string>`ANY((SELECT string_to_array(${spellings}, ' '))::text[])`)
         .execute();
     return terms.map(({ word, alternatives }, index) => {
         const isEdit = (spelling: string): boolean => spelling !== word && editsByTerm[index]?.has(spelling) === true;

@@ -1,38 +1,46 @@
 import type { Database } from '../database/database.ts';
+import { listDevices } from '../services/devices.service.ts';
+import { GATEWAY_TIMEOUT_MS, postJson } from './postJson.ts';
 
 export interface PushSender {
     /** Sends to every device of the account. Rejects when the gateway does not accept the message. */
     send(accountId: string, title: string, body: string, data: Record<string, string>): Promise<void>;
 }
 
-const PUSH_TIMEOUT_MS = 8_000;
-const GORUSH_PLATFORMS = { ios: 1, android: 2 };
+interface GorushOptions {
+    /** The full URL of the push endpoint, by default `/api/push` on the Gorush host. */
+    url: string;
+    db: Database;
+    /** APNs requires it as the topic when Gorush authenticates with a `.p8` key. */
+    iosBundleIdentifier?: string;
+    timeoutMs?: number;
+}
 
-export function createGorushPushSender({ url, db }: { url: string; db: Database }): PushSender {
+export function createGorushPushSender({
+    url,
+    db,
+    iosBundleIdentifier,
+    timeoutMs = GATEWAY_TIMEOUT_MS,
+}: GorushOptions): PushSender {
+    const platformFields = {
+        ios: { platform: 1, topic: iosBundleIdentifier, push_type: 'alert' },
+        // For Android, `topic` would also broadcast the message to the FCM topic of that name.
+        android: { platform: 2 },
+    };
     return {
         async send(accountId, title, body, data) {
-            const devices = await db
-                .selectFrom('devices')
-                .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
-                .select(['token', 'platform'])
-                .where('accountId', '=', accountId)
-                .execute();
+            const devices = await listDevices(db, accountId);
             if (devices.length === 0) return;
             const notifications = devices.map(({ token, platform }) => ({
+                ...platformFields[platform],
                 tokens: [token],
-                platform: GORUSH_PLATFORMS[platform],
                 title,
                 message: body,
+                sound: 'default',
+                priority: 'high',
                 data,
             }));
-            const response = await fetch(url, {
-                method: 'POST',
-                headers: { 'content-type': 'application/json' },
-                body: JSON.stringify({ notifications }),
-                signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
-            });
-            await response.body?.cancel();
-            if (!response.ok) throw new Error(`Push gateway responded with status ${response.status}`);
+            await postJson({ url, body: { notifications }, timeoutMs });
         },
     };
 }

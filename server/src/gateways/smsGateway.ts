@@ -1,21 +1,19 @@
+import { GATEWAY_TIMEOUT_MS, postJson } from './postJson.ts';
+
 export interface SmsGateway {
     /** Rejects when the gateway does not accept the message. `phone` is E.164. */
     send(phone: string, body: string): Promise<void>;
 }
 
-const SMS_TIMEOUT_MS = 8_000;
+interface HttpSmsOptions {
+    url: string;
+    token: string;
+    timeoutMs?: number;
+}
 
-export function createHttpSmsGateway({ url, token }: { url: string; token: string }): SmsGateway {
+export function createHttpSmsGateway({ url, token, timeoutMs = GATEWAY_TIMEOUT_MS }: HttpSmsOptions): SmsGateway {
     return {
-        async send(phone, body) {
-            const response = await fetch(url, {
-                method: 'POST',
-                headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-                body: JSON.stringify({ to: phone, body }),
-                signal: AbortSignal.timeout(SMS_TIMEOUT_MS),
-            });
-            await response.body?.cancel();
-            if (!response.ok) throw new Error(`SMS gateway responded with status ${response.status}`);
-        },
+        send: (phone, body) =>
+            postJson({ url, headers: { authorization: `Bearer ${token}` }, body: { to: phone, body }, timeoutMs }),
     };
 }

@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { configReducer } from './config/configSlice';
+import { draftsReducer } from './drafts/draftsSlice';
 import { networkReducer } from './network/networkSlice';
 import { playersDocument, playersReducer } from './players/playersSlice';
 import { accountDocument, accountReducer } from './session/accountSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineReducers({
     api: api.reducer,
     account: accountReducer,
     config: configReducer,
+    drafts: draftsReducer,
     network: networkReducer,
     players: playersReducer,
     session: sessionReducer,

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '../adapters';
 import type { StoreDependencies } from './dependencies';
+import { startDraftSync } from './drafts/startDraftSync';
 import { subscribeToDevice } from './network/subscribeToDevice';
 import { persistedSlices, type RootState } from './reducers';
 import { readToken } from './session/sessionEffects';
@@ -37,5 +38,6 @@ export async function restoreStore(dependencies: StoreDependencies): Promise<App
         store.dispatch(sessionEnded({ reason: 'signedOut' }));
     }
     store.dispatch(subscribeToDevice());
+    startDraftSync(store, dependencies.adapters);
     return store;
 }

@@ -77,11 +77,14 @@ const ERROR_TEXTS: Record<ApiErrorCode, string> = {
     stale_revision: 'This changed while you were looking at it. Check it again.',
 };
 
+/** Accepts any string, because a newer server may send a code that this build does not know. */
+export function getErrorCodeText(code: string | undefined): string {
+    return ERROR_TEXTS[code as ApiErrorCode] ?? UNKNOWN_ERROR_TEXT;
+}
+
 /** The sentence that users see for any thrown or returned error. */
 export function getErrorText(error: unknown): string {
-    const code = getErrorCode(error);
-    // A newer server may send a code that this build does not know.
-    const text = (code && ERROR_TEXTS[code]) ?? UNKNOWN_ERROR_TEXT;
+    const text = getErrorCodeText(getErrorCode(error));
     const isRateLimited = isApiError(error) && error.status === 429;
     return isRateLimited && error.retryAfterS ? `${text} Try again in ${formatWait(error.retryAfterS)}.` : text;
 }

@@ -60,3 +60,8 @@ export function formatWait(durationS: number): string {
     const minutes = Math.ceil(durationS / 60);
     return minutes < 60 ? formatCount(minutes, 'minute') : formatCount(Math.ceil(minutes / 60), 'hour');
 }
+
+/** "0:59". */
+export function formatCountdown(durationS: number): string {
+    return `${Math.floor(durationS / 60)}:${String(durationS % 60).padStart(2, '0')}`;
+}

@@ -21,7 +21,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'List
     /** `undefined` until the first page arrives. */
     items: readonly Item[] | undefined;
     skeleton: ReactNode;
-    empty: ReactElement;
+    empty?: ReactElement;
     footer?: ReactNode;
     ref?: Ref<FlashListRef<Item>>;
 }

@@ -13,6 +13,7 @@ export { Field, InlineError } from './Field';
 export { BackHeader, TabHeader } from './Headers';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
+export { IconText } from './IconText';
 export { ListRow } from './ListRow';
 export { OfflineBanner } from './OfflineBanner';
 export { PagedList } from './PagedList';

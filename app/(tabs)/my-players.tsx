@@ -1,0 +1,1 @@
+export { MyPlayersScreen as default } from '../../src/screens/players/MyPlayersScreen';

@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+
+import { Checkbox, ChoiceCards, StatePicker, TextField } from '../../components/common';
+import { DivisionField } from '../../components/players/DivisionField';
+import { computeDivision, getDisplayName, isValidName, normalizeText } from '../../domain';
+import type { OwnPlayer } from '../../state/api';
+import { parseBirthYear, type PlayerFormValues } from './playerFormSchema';
+
+const BIRTHDAY_OPTIONS = [
+    { value: false, label: 'Jan 1 to May 1' },
+    { value: true, label: 'After May 1' },
+];
+
+// Autofill would offer the account holder's own name.
+const NAME_INPUT_PROPS: TextInputProps = {
+    autoCapitalize: 'words',
+    autoComplete: 'off',
+    autoCorrect: false,
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+};
+
+interface PlayerFieldsProps {
+    form: UseFormReturn<PlayerFormValues>;
+    player: OwnPlayer | undefined;
+    seasonYear: number;
+}
+
+function getNameHint(firstName: string, lastName: string, player: OwnPlayer | undefined): string {
+    if (!isValidName(firstName) || !isValidName(lastName)) {
+        return 'Only the initial is shown to others.';
+    }
+    const displayName = getDisplayName({ firstName, lastName });
+    const needsReview = player?.publicName && player.publicName !== displayName;
+    return needsReview
+        ? `Others will see “${player.publicName}” until we've reviewed “${displayName}”`
+        : `Others will only see “${displayName}”`;
+}
+
+export function PlayerFields({ form, player, seasonYear }: PlayerFieldsProps): ReactElement {
+    const { control, setFocus } = form;
+    const values = useWatch({ control });
+    const { bornAfterMay1 } = values;
+    const birthYear = parseBirthYear(values.birthYear ?? '', seasonYear, player?.birthYear);
+    const computedDivision =
+        birthYear && bornAfterMay1 !== undefined ? computeDivision({ birthYear, bornAfterMay1 }, seasonYear) : undefined;
+
+    function renderTextField(name: 'firstName' | 'lastName' | 'birthYear', props: Parameters<typeof TextField>[0]): ReactElement {
+        return (
+            <Controller
+                control={control}
+                name={name}
+                render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
+                    <TextField
+                        ref={ref}
+                        value={value}
+                        onChangeText={onChange}
+                        onBlur={onBlur}
+                        error={fieldState.error?.message}
+                        {...props}
+                    />
+                )}
+            />
+        );
+    }
+
+    return (
+        <>
+            {renderTextField('firstName', {
+                ...NAME_INPUT_PROPS,
+                label: 'First name',
+                onSubmitEditing: () => setFocus('lastName'),
+            })}
+            {renderTextField('lastName', {
+                ...NAME_INPUT_PROPS,
+                label: 'Last name',
+                hint: getNameHint(normalizeText(values.firstName ?? ''), normalizeText(values.lastName ?? ''), player),
+                onSubmitEditing: () => setFocus('birthYear'),
+            })}
+            {renderTextField('birthYear', { label: 'Birth year', placeholder: 'YYYY', inputMode: 'numeric', autoComplete: 'off' })}
+            <Controller
+                control={control}
+                name="bornAfterMay1"
+                render={({ field, fieldState }) => (
+                    <ChoiceCards
+                        label="Birthday"
+                        horizontal
+                        options={BIRTHDAY_OPTIONS}
+                        value={field.value}
+                        onChange={field.onChange}
+                        error={fieldState.error?.message}
+                    />
+                )}
+            />
+            <Controller
+                control={control}
+                name="divisionOverride"
+                render={({ field }) => (
+                    <DivisionField
+                        computedDivision={computedDivision}
+                        seasonYear={seasonYear}
+                        override={field.value}
+                        onChange={field.onChange}
+                    />
+                )}
+            />
+            <Controller
+                control={control}
+                name="homeState"
+                render={({ field, fieldState }) => (
+                    <StatePicker
+                        label="Home state"
+                        value={field.value}
+                        onChange={field.onChange}
+                        error={fieldState.error?.message}
+                    />
+                )}
+            />
+            {!player && (
+                <Controller
+                    control={control}
+                    name="consentConfirmed"
+                    render={({ field, fieldState }) => (
+                        <Checkbox
+                            label="I am this player's parent or guardian, or I have their permission."
+                            checked={field.value}
+                            onChange={field.onChange}
+                            error={fieldState.error?.message}
+                        />
+                    )}
+                />
+            )}
+        </>
+    );
+}

@@ -26,6 +26,8 @@ interface StatePickerProps {
     onChange: (state: StateCode | undefined) => void;
     /** Makes the picker a compact filter: no visible label, and an "All states" option. */
     includeAll?: boolean;
+    /** Shows "All" or "TX" on the trigger, for a narrow filter row. */
+    compact?: boolean;
     label?: string;
     error?: string;
     style?: StyleProp<ViewStyle>;
@@ -41,6 +43,7 @@ export function StatePicker({
     value,
     onChange,
     includeAll = false,
+    compact = false,
     label = 'State',
     error,
     style,
@@ -76,7 +79,7 @@ export function StatePicker({
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={styles.flex}
             >
-                {valueText}
+                {compact ? (value ?? 'All') : valueText}
             </Text>
             <Icon name="chevron-down" size={18} color="textMuted" />
         </Touchable>

@@ -38,12 +38,14 @@ export function useCodeEntry(phone: string, onSignedIn: (account: Account) => vo
 
     function handleError(error: unknown): void {
         const errorCode = getErrorCode(error);
-        const isLockedOut = errorCode === 'too_many_attempts';
+        const retryAfterS = isApiError(error) ? error.retryAfterS : undefined;
+        // The wrong code that starts the lockout is a 401 with a retry time; attempts during it are 429.
+        const isLockedOut = retryAfterS !== undefined && (errorCode === 'code_incorrect' || errorCode === 'too_many_attempts');
         const isCodeDiscarded = isLockedOut || errorCode === 'code_expired';
 
         setErrorText(isLockedOut ? undefined : getErrorText(error));
-        if (isLockedOut && isApiError(error)) {
-            startCooldown(error.retryAfterS ?? 0);
+        if (isLockedOut) {
+            startCooldown(retryAfterS);
         }
         if (isCodeDiscarded) {
             setNeedsNewCode(true);

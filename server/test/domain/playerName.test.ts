@@ -1,0 +1,43 @@
+import { describe, expect, it } from 'vitest';
+
+import { getDisplayName, isValidName, MAX_NAME_LENGTH, normalizeText } from '../../src/domain/index.ts';
+
+describe('getDisplayName', () => {
+    it.each([
+        ['Sam', 'Rivera', 'Sam R.'],
+        ['Zoë', "O'Brien", 'Zoë O.'],
+        ['Luis', 'de la Cruz', 'Luis D.'],
+        ['Mary-Kate', 'álvarez', 'Mary-Kate Á.'],
+        ['Kai', '‘Opunui', 'Kai O.'],
+        ['Kai', 'ʻOpunui', 'Kai O.'],
+        ['Ade', 'ọ̀ṣun', 'Ade Ọ̀.'],
+        ['翔平', '大谷', '翔平 大.'],
+        ['Yuki', '𠮷田', 'Yuki 𠮷.'],
+    ])('formats %s %s as %s', (firstName, lastName, expected) => {
+        expect(getDisplayName({ firstName, lastName })).toBe(expected);
+    });
+});
+
+describe('normalizeText', () => {
+    it('trims and collapses whitespace', () => {
+        expect(normalizeText(' \tde  la\u00a0Cruz\n')).toBe('de la Cruz');
+    });
+
+    it('composes a combining accent', () => {
+        expect(normalizeText('Zoe\u0308')).toBe('Zo\u00eb');
+    });
+});
+
+describe('isValidName', () => {
+    it.each(["O'Brien", 'O’Brien', 'Zoë', 'de la Cruz', 'Smith-Jones', 'Griffey, Jr.', 'J.T.', 'प्रिया', '大谷'])('accepts %s', (name) => {
+        expect(isValidName(name)).toBe(true);
+    });
+
+    it.each(['', "-'.", 'Sam 555-0100', '<b>Sam</b>', 'sam@example.com', 'Sam ⚾'])('rejects "%s"', (name) => {
+        expect(isValidName(name)).toBe(false);
+    });
+
+    it('rejects a name longer than MAX_NAME_LENGTH', () => {
+        expect(isValidName('a'.repeat(MAX_NAME_LENGTH + 1))).toBe(false);
+    });
+});

@@ -56,6 +56,8 @@ const ballparkDetailSchema = z
     })
     .meta({ id: 'BallparkDetail' });
 
+const distanceCountSchema = z.object({ distanceFt: z.int(), count: z.int() });
+
 const boardQuerySchema = z.object({ division: divisionSchema.default('12U'), game: gameTypeSchema.default('game') });
 
 const leaderboardQuerySchema = boardQuerySchema.extend({
@@ -66,6 +68,8 @@ const leaderboardQuerySchema = boardQuerySchema.extend({
 
 export type HomeRunSummary = z.infer<typeof homeRunSummarySchema>;
 export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;
+export type DistanceCount = z.infer<typeof distanceCountSchema>;
+export type BoardQuery = z.infer<typeof boardQuerySchema>;
 export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;
 export type HomeRunDetail = z.infer<typeof homeRunDetailSchema>;
 export type BallparkDetail = z.infer<typeof ballparkDetailSchema>;
@@ -87,7 +91,7 @@ export const leaderboardOperations = {
         tags: ['leaderboards'],
         access: 'public',
         query: boardQuerySchema,
-        response: z.object({ items: z.array(z.object({ distanceFt: z.int(), count: z.int() })) }),
+        response: z.object({ items: z.array(distanceCountSchema) }),
     },
     getHomeRun: {
         method: 'get',

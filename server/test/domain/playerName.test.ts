@@ -29,9 +29,12 @@ describe('normalizeText', () => {
 });
 
 describe('isValidName', () => {
-    it.each(["O'Brien", 'O’Brien', 'Zoë', 'de la Cruz', 'Smith-Jones', 'Griffey, Jr.', 'J.T.', 'प्रिया', '大谷'])('accepts %s', (name) => {
-        expect(isValidName(name)).toBe(true);
-    });
+    it.each(["O'Brien", 'O’Brien', 'Zoë', 'de la Cruz', 'Smith-Jones', 'Griffey, Jr.', 'J.T.', 'प्रिया', '大谷'])(
+        'accepts %s',
+        (name) => {
+            expect(isValidName(name)).toBe(true);
+        }
+    );
 
     it.each(['', "-'.", 'Sam 555-0100', '<b>Sam</b>', 'sam@example.com', 'Sam ⚾'])('rejects "%s"', (name) => {
         expect(isValidName(name)).toBe(false);

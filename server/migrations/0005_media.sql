@@ -12,6 +12,7 @@ CREATE TABLE media (
     kind media_kind NOT NULL,
     status media_status NOT NULL DEFAULT 'uploading',
     failure_code text,
+    -- Size of the converted file; 0 until it exists.
     bytes integer NOT NULL CHECK (bytes >= 0),
     width integer,
     height integer,
@@ -20,9 +21,11 @@ CREATE TABLE media (
     hidden_at timestamptz,
     created_at timestamptz NOT NULL DEFAULT now(),
     deleted_at timestamptz,
-    UNIQUE (account_id, idempotency_key),
     CHECK (status <> 'ready' OR (width IS NOT NULL AND height IS NOT NULL)),
     CHECK (home_run_id IS NULL OR status = 'ready')
 );
+-- The key of a failed or deleted upload can be used again.
+CREATE UNIQUE INDEX media_idempotency_index ON media (account_id, idempotency_key) WHERE status <> 'failed' AND deleted_at IS NULL;
+CREATE INDEX media_account_index ON media (account_id);
 CREATE INDEX media_home_run_index ON media (home_run_id, position);
 CREATE INDEX media_deleted_index ON media (deleted_at) WHERE deleted_at IS NOT NULL;

@@ -1,3 +1,16 @@
+import { z } from 'zod';
+
+import { removeStaleTemporaryDirectories } from '../media/temporaryDirectory.ts';
+import { CONVERSION_JOB, convertMedia } from '../services/mediaConversion.service.ts';
+import { deleteUnreferencedFiles, FILE_CLEANUP_JOB } from '../services/mediaFiles.service.ts';
+import { expireUnattachedUploads } from '../services/uploads.service.ts';
 import type { Job } from './job.ts';
 
-export const mediaJobs: Job[] = [];
+const payloadSchema = z.object({ mediaId: z.uuid() });
+
+export const mediaJobs: Job[] = [
+    { name: CONVERSION_JOB, run: (context, payload) => convertMedia(context, payloadSchema.parse(payload).mediaId) },
+    { name: FILE_CLEANUP_JOB, run: (context, payload) => deleteUnreferencedFiles(context, payloadSchema.parse(payload).mediaId) },
+    { name: 'expireUnattachedUploads', schedule: '23 * * * *', run: expireUnattachedUploads },
+    { name: 'removeStaleTemporaryDirectories', schedule: '29 * * * *', run: removeStaleTemporaryDirectories },
+];

@@ -1,12 +1,16 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useAppTheme } from '../styles';
 import { useSessionSync } from './useSessionSync';
 
 export function RootLayout(): ReactElement {
     const { colors, dark } = useAppTheme();
     useSessionSync();
+    usePushRegistration();
+    useNotificationTaps();
 
     // Navigators paint this color behind a transition.
     const navigationTheme = useMemo(() => {

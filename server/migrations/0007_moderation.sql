@@ -5,6 +5,8 @@ CREATE TYPE hide_cause AS ENUM ('reports', 'reviewer');
 CREATE TYPE report_reason AS ENUM ('wrong distance', 'inappropriate', 'identity', 'other');
 CREATE TYPE report_state AS ENUM ('open', 'actioned', 'dismissed');
 
+CREATE INDEX accounts_suspended_index ON accounts (id) WHERE suspended_at IS NOT NULL;
+
 -- One row per reported target or removal request. It outlives its reports, so a target stays in the queue while it is
 -- hidden, also after the reporters have deleted their accounts.
 CREATE TABLE report_cases (

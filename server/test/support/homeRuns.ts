@@ -18,3 +18,13 @@ export async function createApprovedHomeRun(...parameters: Parameters<typeof cre
     await runTransition(parameters[0], approveHomeRun, homeRun.id);
     return homeRun;
 }
+
+/** Inserts the row of a processed photo, without files. */
+export function attachPhoto(server: TestServer, homeRun: { id: string; accountId: string }, overrides: { hiddenAt?: Date } = {}) {
+    const photo = { kind: 'photo', status: 'ready', bytes: 1_000, width: 800, height: 600, position: 0 } as const;
+    return server.db
+        .insertInto('media')
+        .values({ ...photo, accountId: homeRun.accountId, homeRunId: homeRun.id, ...overrides })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+}

@@ -11,6 +11,10 @@ export function createProductionContext(): AppContext {
     return {
         ...baseContext,
         smsGateway: createHttpSmsGateway({ url: config.SMS_GATEWAY_URL, token: config.SMS_GATEWAY_TOKEN }),
-        pushSender: createGorushPushSender({ url: config.PUSH_GATEWAY_URL, db: baseContext.db }),
+        pushSender: createGorushPushSender({
+            url: config.PUSH_GATEWAY_URL,
+            db: baseContext.db,
+            iosBundleIdentifier: config.IOS_BUNDLE_IDENTIFIER,
+        }),
     };
 }

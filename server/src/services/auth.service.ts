@@ -144,6 +144,10 @@ export async function redeemCode(context: AppContext, purpose: CodePurpose, subm
     return phone;
 }
 
+export async function deleteSignInCode(context: AppContext, phone: string): Promise<void> {
+    await context.db.deleteFrom('signInCodes').where('phoneHash', '=', hashPhone(context, phone)).execute();
+}
+
 export async function signIn(context: AppContext, submission: CodeSubmission): Promise<{ token: string; account: Account }> {
     const phone = await redeemCode(context, 'signIn', submission);
     const account = await findOrCreateAccount(context.db, phone);

@@ -1,4 +1,5 @@
 import { CARD_DEFINITIONS, CARD_TIERS, type CardDefinition, type CardMetric } from '../../domain';
+import type { CardProgress } from '../../state/api';
 
 export interface CollectionCard {
     card: CardDefinition;
@@ -36,11 +37,15 @@ function compareCards(left: CollectionCard, right: CollectionCard): number {
     return getProgressRatio(right) - getProgressRatio(left) || tierDifference;
 }
 
-/** Earned cards from the highest tier down, then locked cards from the nearest to the farthest. */
-export function sortCollection(collection: CollectionCard[]): CollectionCard[] {
-    return [...collection].sort(compareCards);
+/** Every card definition with its progress: earned cards from the highest tier down, then locked cards from the nearest. */
+export function createCollection(cardProgress: readonly CardProgress[]): CollectionCard[] {
+    return CARD_DEFINITIONS.map((card) => {
+        const { progress = 0, earnedOn = null } = cardProgress.find(({ cardId }) => cardId === card.id) ?? {};
+        return { card, progress, earnedOn };
+    }).sort(compareCards);
 }
 
-export function createEmptyCollection(): CollectionCard[] {
-    return CARD_DEFINITIONS.map((card) => ({ card, progress: 0, earnedOn: null }));
+/** "6 of 24" */
+export function formatEarnedCount(collection: readonly CollectionCard[]): string {
+    return `${collection.filter(isEarned).length} of ${collection.length}`;
 }

@@ -1,0 +1,1 @@
+export { BallparkScreen as default } from '../../src/screens/ballparks/BallparkScreen';

@@ -1,0 +1,1 @@
+export { BallparkSearchScreen as default } from '../../src/screens/ballparks/BallparkSearchScreen';

@@ -1,0 +1,1 @@
+export { HomeRunScreen as default } from '../../src/screens/homeRun/HomeRunScreen';

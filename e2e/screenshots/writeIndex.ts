@@ -3,11 +3,13 @@ import path from 'node:path';
 
 import { DEFAULT_VARIANT, SCREENSHOT_DIRECTORY, VARIANTS } from './variants';
 
-const STYLE = 'body{font-family:sans-serif;background:#d9e2ec;margin:24px}img{margin-right:16px;vertical-align:top;border-radius:16px}';
+const STYLE =
+    'body{font-family:sans-serif;background:#d9e2ec;margin:24px}img{margin-right:16px;vertical-align:top;border-radius:16px}';
 
 function renderScene(name: string) {
     const images = VARIANTS.map(
-        (variant) => `<img src="${name}.${variant.name}.png" alt="${variant.name}" width="${variant.viewport.width}" loading="lazy">`
+        (variant) =>
+            `<img src="${name}.${variant.name}.png" alt="${variant.name}" width="${variant.viewport.width}" loading="lazy">`
     );
     return `<h2 id="${name}">${name}</h2>${images.join('')}`;
 }

@@ -3,7 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { type APIRequestContext, expect } from '@playwright/test';
 
 import { FEET_PER_METER, getLocalDate, offsetPosition } from '../../src/domain';
-import type { Account, Ballpark, NewHomeRun, OwnPlayer, PlayerInput, Submission, Upload } from '../../src/state/api/api.generated';
+import type {
+    Account,
+    Ballpark,
+    CardReveal,
+    NewHomeRun,
+    OwnPlayer,
+    PlayerInput,
+    Submission,
+    Upload,
+} from '../../src/state/api/api.generated';
 import { API_URL } from './environment';
 import { createPhone, createPhotoFile, TEST_PHONES } from './testData';
 
@@ -89,7 +98,9 @@ export class TestApi {
     }
 
     async rejectHomeRun({ id, revision }: Pick<Submission, 'id' | 'revision'>, reason: string) {
-        await this.send(await this.createReviewerSession(), 'POST', `/review/homeruns/${id}/reject`, { data: { revision, reason } });
+        await this.send(await this.createReviewerSession(), 'POST', `/review/homeruns/${id}/reject`, {
+            data: { revision, reason },
+        });
     }
 
     async createApprovedHomeRun(session: Session, options: HomeRunOptions) {
@@ -100,7 +111,7 @@ export class TestApi {
 
     /** Marks every earned card as seen, so that no reveal covers the app. */
     async dismissCardReveals(session: Session) {
-        const { items } = await this.send<{ items: { id: string }[] }>(session, 'GET', '/card-reveals');
-        if (items.length > 0) await this.send(session, 'POST', '/card-reveals', { data: { ids: items.map(({ id }) => id) } });
+        const { items } = await this.send<{ items: CardReveal[] }>(session, 'GET', '/card-reveals');
+        if (items.length > 0) await this.send(session, 'POST', '/card-reveals', { data: { items } });
     }
 }

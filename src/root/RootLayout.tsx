@@ -3,11 +3,14 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useAppSelector } from '../state/hooks';
+import { selectAccount } from '../state/session/accountSlice';
 import { useAppTheme } from '../styles';
 import { useSessionSync } from './useSessionSync';
 
 export function RootLayout(): ReactElement {
     const { colors, dark } = useAppTheme();
+    const isSignedIn = useAppSelector(selectAccount) !== null;
     useSessionSync();
     usePushRegistration();
     useNotificationTaps();
@@ -22,6 +25,12 @@ export function RootLayout(): ReactElement {
         <ThemeProvider value={navigationTheme}>
             <Stack screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="(tabs)" />
+                <Stack.Protected guard={isSignedIn}>
+                    <Stack.Screen name="players/new" />
+                    <Stack.Screen name="players/[id]/edit" />
+                    <Stack.Screen name="blocked-players" />
+                    <Stack.Screen name="delete-account" />
+                </Stack.Protected>
             </Stack>
         </ThemeProvider>
     );

@@ -4,7 +4,7 @@ import { z } from 'zod';
 const NAVY = '#0B1F3A';
 const AMBER = '#F5A623';
 
-const APP_ID = 'app.bigfly';
+const DEFAULT_APP_ID = 'app.bigfly';
 // Without any key, iOS omits the Google Maps library and Android crashes. With a wrong one, the map is only blank.
 const PLACEHOLDER_MAPS_KEY = 'not-configured';
 
@@ -36,7 +36,6 @@ export default function createConfig(): ExpoConfig {
     // Expo CLI sets this whenever it bundles for a release.
     const isRelease = process.env.NODE_ENV === 'production';
     const environment = readEnvironment(isRelease);
-    const appId = process.env.APP_ID || APP_ID;
     // The server that answers the API also serves the shared links and their /.well-known files.
     const linkHost = environment.API_URL?.startsWith('https:') ? new URL(environment.API_URL).hostname : undefined;
 
@@ -51,7 +50,7 @@ export default function createConfig(): ExpoConfig {
         icon: './assets/icon.png',
         extra: { apiUrl: environment.API_URL },
         ios: {
-            bundleIdentifier: appId,
+            bundleIdentifier: process.env.IOS_BUNDLE_IDENTIFIER || DEFAULT_APP_ID,
             associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
             config: { usesNonExemptEncryption: false },
             // Without this text, "Save Image" in the share sheet is unavailable.
@@ -60,7 +59,7 @@ export default function createConfig(): ExpoConfig {
             },
         },
         android: {
-            package: appId,
+            package: process.env.ANDROID_PACKAGE || DEFAULT_APP_ID,
             googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
             // Drafts hold children's photos, which must not be copied to a Google account.
             allowBackup: false,

@@ -9,16 +9,15 @@ export function VideoPlayer({ uri, headers, isPlaying, accessibilityLabel, onErr
     const videoRef = useRef<HTMLVideoElement>(null);
     const [objectUrl, setObjectUrl] = useState<string>();
 
-    const downloadVideo = useEffectEvent(async (url: string) => {
-        try {
-            const { data } = await axios.get<Blob>(url, { headers, responseType: 'blob' });
-            setObjectUrl(URL.createObjectURL(data));
-        } catch {
-            onError?.();
-        }
-    });
+    const downloadVideo = useEffectEvent((url: string) => axios.get<Blob>(url, { headers, responseType: 'blob' }));
+    const reportError = useEffectEvent(() => onError?.());
 
-    useEffect(() => void downloadVideo(uri), [uri]);
+    useEffect(() => {
+        downloadVideo(uri).then(
+            ({ data }) => setObjectUrl(URL.createObjectURL(data)),
+            () => reportError()
+        );
+    }, [uri]);
 
     useEffect(() => {
         if (!objectUrl) return;

@@ -36,6 +36,8 @@ export function usePushRegistration(): void {
 
     useEffect(() => {
         if (!accountId || !isOnline) return;
-        void notifications.getPermission().then((permission) => permission === 'granted' && enablePush());
+        void notifications.getPermission().then((permission) => {
+ if (permission === 'granted') void enablePush();
+});
     }, [accountId, isOnline, notifications, enablePush]);
 }

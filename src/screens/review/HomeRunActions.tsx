@@ -1,0 +1,78 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionBar, Button, IconButton } from '../../components/common';
+import { RejectSheet } from '../../components/review/RejectSheet';
+import { type ReviewItem, useApproveHomeRunMutation, useRejectHomeRunMutation } from '../../state/api';
+import { spacing } from '../../styles';
+import { useDecision } from './useDecision';
+
+/** Approve ignores taps this long after an item appears, so that a double tap cannot publish it unseen. */
+const APPROVE_DELAY_MS = 400;
+
+interface HomeRunActionsProps {
+    item: ReviewItem;
+    removedMediaIds: string[];
+    onSkip: (() => void) | undefined;
+    onDecided: () => void;
+}
+
+/** Must be remounted for each revision of an item. */
+export function HomeRunActions({ item, removedMediaIds, onSkip, onDecided }: HomeRunActionsProps): ReactElement {
+    const { id, revision, displayName, distanceFt } = item;
+    const [approveHomeRun] = useApproveHomeRunMutation();
+    const [rejectHomeRun] = useRejectHomeRunMutation();
+    const { pendingAction, sendDecision } = useDecision<'approve' | 'reject'>(onDecided);
+    const [isSheetVisible, setIsSheetVisible] = useState(false);
+    const [canApprove, setCanApprove] = useState(false);
+
+    useEffect(() => {
+        const timer = setTimeout(() => setCanApprove(true), APPROVE_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    function sendApproval(): void {
+        void sendDecision({
+            action: 'approve',
+            sendRequest: () => approveHomeRun({ id, body: { revision, removedMediaIds } }),
+            successText: `Approved: ${displayName}, ${distanceFt} ft`,
+        });
+    }
+
+    function sendRejection(reason: string): void {
+        setIsSheetVisible(false);
+        void sendDecision({
+            action: 'reject',
+            sendRequest: () => rejectHomeRun({ id, body: { revision, reason } }),
+            successText: `Rejected: ${displayName}, ${distanceFt} ft`,
+        });
+    }
+
+    return (
+        <ActionBar>
+            <View style={styles.row}>
+                <Button
+                    variant="danger"
+                    label="Reject…"
+                    busy={pendingAction === 'reject'}
+                    onPress={() => setIsSheetVisible(true)}
+                    style={styles.button}
+                />
+                {onSkip && <IconButton icon="skip-next-outline" label="Skip for now" onPress={onSkip} />}
+                <Button
+                    label="Approve"
+                    busy={pendingAction === 'approve'}
+                    disabled={!canApprove}
+                    onPress={sendApproval}
+                    style={styles.button}
+                />
+            </View>
+            <RejectSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} onReject={sendRejection} />
+        </ActionBar>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    button: { flex: 1, paddingHorizontal: spacing.xs },
+});

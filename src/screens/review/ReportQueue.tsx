@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, PagedList, useConfirm } from '../../components/common';
+import { EmptyQueue } from '../../components/review/EmptyQueue';
+import { ReportCaseDetails } from '../../components/review/ReportCaseDetails';
+import { CardGap, CardsSkeleton } from '../../components/review/ReviewSkeletons';
+import { api, type ReportCase, type ResolveReportCaseApiArg, useResolveReportCaseMutation } from '../../state/api';
+import { useAppDispatch } from '../../state/hooks';
+import { spacing } from '../../styles';
+import { useDecision } from './useDecision';
+import type { ReviewQueue } from './useReviewQueues';
+
+type CaseAction = ResolveReportCaseApiArg['body']['action'];
+
+const SUCCESS_TEXTS: Record<CaseAction, string> = {
+    hide: 'Hidden from everyone',
+    dismiss: 'Dismissed',
+    suspend: 'Account suspended',
+};
+
+function ReportCaseCard({
+    reportCase,
+    onDecided,
+}: {
+    reportCase: ReportCase;
+    onDecided: (action: CaseAction) => void;
+}): ReactElement {
+    const { targetType, targetId, revision, player, isHidden } = reportCase;
+    const confirm = useConfirm();
+    const [resolveReportCase] = useResolveReportCaseMutation();
+    const { pendingAction, sendDecision } = useDecision<CaseAction>(onDecided);
+
+    function resolveCase(action: CaseAction): void {
+        void sendDecision({
+            action,
+            sendRequest: () => resolveReportCase({ targetType, id: targetId, body: { revision, action } }),
+            successText: player ? SUCCESS_TEXTS[action] : 'Marked as handled',
+        });
+    }
+
+    async function confirmSuspension(displayName: string): Promise<void> {
+        const isConfirmed = await confirm({
+            title: 'Suspend this account?',
+            message: `The account behind ${displayName} is signed out and can't sign in again. All of its players and home runs are hidden.`,
+            confirmLabel: 'Suspend',
+            destructive: true,
+        });
+        if (isConfirmed) resolveCase('suspend');
+    }
+
+    const dismissButton = (
+        <Button
+            variant="secondary"
+            label={player ? 'Dismiss' : 'Mark as handled'}
+            busy={pendingAction === 'dismiss'}
+            onPress={() => resolveCase('dismiss')}
+            style={styles.button}
+        />
+    );
+
+    return (
+        <View testID="report-case">
+            <Card style={styles.card}>
+                <ReportCaseDetails reportCase={reportCase} />
+                <View style={styles.row}>
+                    {dismissButton}
+                    {player && (
+                        <Button
+                            variant="dangerFilled"
+                            label={isHidden ? 'Keep hidden' : 'Hide'}
+                            busy={pendingAction === 'hide'}
+                            onPress={() => resolveCase('hide')}
+                            style={styles.button}
+                        />
+                    )}
+                </View>
+                {player && (
+                    <Button
+                        variant="text"
+                        icon="account-cancel-outline"
+                        label="Suspend account"
+                        busy={pendingAction === 'suspend'}
+                        onPress={() => void confirmSuspension(player.displayName)}
+                        style={styles.suspendButton}
+                    />
+                )}
+            </Card>
+        </View>
+    );
+}
+
+export function ReportQueue({ queue: { query, items, getKey, markDecided } }: { queue: ReviewQueue<ReportCase> }): ReactElement {
+    const dispatch = useAppDispatch();
+
+    function closeCase(reportCase: ReportCase, action: CaseAction): void {
+        markDecided(reportCase);
+        // A suspension also removes the account's other items from every queue.
+        if (action === 'suspend') dispatch(api.util.invalidateTags(['review']));
+    }
+
+    return (
+        <PagedList
+            query={query}
+            items={items}
+            skeleton={<CardsSkeleton height={280} />}
+            empty={<EmptyQueue title="No open reports" message="Reports and removal requests appear here." query={query} />}
+            keyExtractor={getKey}
+            ItemSeparatorComponent={CardGap}
+            renderItem={({ item }) => (
+                <ReportCaseCard key={getKey(item)} reportCase={item} onDecided={(action) => closeCase(item, action)} />
+            )}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.md },
+    row: { flexDirection: 'row', gap: spacing.sm },
+    button: { flex: 1, paddingHorizontal: spacing.xs },
+    suspendButton: { marginVertical: -spacing.sm },
+});

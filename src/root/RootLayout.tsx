@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { usePushRegistration } from '../hooks/usePushRegistration';
+import { CardRevealHost } from '../screens/cards/CardRevealHost';
 import { useAppSelector } from '../state/hooks';
 import { selectAccount } from '../state/session/accountSlice';
 import { useAppTheme } from '../styles';
@@ -32,6 +33,7 @@ export function RootLayout(): ReactElement {
                     <Stack.Screen name="delete-account" />
                 </Stack.Protected>
             </Stack>
+            <CardRevealHost />
         </ThemeProvider>
     );
 }

@@ -59,10 +59,9 @@ export function getRevisedHomeRunId(draft: Draft): string | null {
 /** Returns the draft that edits a pending home run or replaces a rejected one, creating it when there is none. */
 export function startRevisionDraft(submission: Submission): AppThunk<string> {
     return (dispatch, getState) => {
-        const existingDraft = selectDrafts(getState()).find((draft) => getRevisedHomeRunId(draft) === submission.id);
-        const isRejected = submission.status === 'rejected';
-        if (existingDraft && !isRejected) return existingDraft.id;
-        if (existingDraft?.replacesHomeRunId === submission.id) return existingDraft.id;
+        const linkField = submission.status === 'rejected' ? 'replacesHomeRunId' : 'homeRunId';
+        const existingDraft = selectDrafts(getState()).find((draft) => draft[linkField] === submission.id);
+        if (existingDraft) return existingDraft.id;
 
         const { id, playerId, date, gameType, pinSource, ballpark, checkInDistanceM, witness } = submission;
         const plate = { lat: submission.plateLat, lng: submission.plateLng };
@@ -84,10 +83,10 @@ export function startRevisionDraft(submission: Submission): AppThunk<string> {
                     id: mediaId,
                     kind,
                     file: null,
-                    idempotencyKey: mediaId,
                     upload: { status: 'ready', mediaId },
                 })),
-                ...(isRejected ? { replacesHomeRunId: id } : { homeRunId: id, original }),
+                original,
+                [linkField]: id,
             })
         );
     };

@@ -54,7 +54,7 @@ function addMediaItem(draftId: string, picked: PickedMedia): AppThunk<Promise<Me
 
         const upload =
             kind === 'video' ? ({ status: 'compressing' } as const) : ({ status: 'uploading', failureCount: 0 } as const);
-        const item: DraftMedia = { id, kind, file: { name, mimeType, bytes: saved.bytes }, idempotencyKey: id, upload };
+        const item: DraftMedia = { id, kind, file: { name, mimeType, bytes: saved.bytes }, upload };
         await dispatch(changeMedia(draftId, (media) => [...media, item]));
         return null;
     };
@@ -95,27 +95,17 @@ export function updateMediaItem(draftId: string, mediaId: string, changes: Parti
     }));
 }
 
-/** Uploads the local copy as a new upload: the previous idempotency key would return the expired or failed one. */
-export function restartUpload(draftId: string, item: DraftMedia): AppThunk<Promise<boolean>> {
-    return (dispatch, _getState, { adapters: { system } }) => {
-        dispatch(progressChanged({ mediaId: item.id, fraction: 0 }));
-        const changes: Partial<DraftMedia> = item.file
-            ? { idempotencyKey: system.createId(), upload: { status: 'uploading', failureCount: 0 } }
-            : { upload: { status: 'failed', code: 'file_missing' } };
-        return dispatch(updateMediaItem(draftId, item.id, changes));
+/** Uploads the local copy again, with a new allowance of retries. */
+export function restartUpload(draftId: string, { id }: DraftMedia): AppThunk<Promise<boolean>> {
+    return (dispatch) => {
+        dispatch(progressChanged({ mediaId: id, fraction: 0 }));
+        return dispatch(updateMediaItem(draftId, id, { upload: { status: 'uploading', failureCount: 0 } }));
     };
-}
-
-export function retryUpload(draftId: string, item: DraftMedia): AppThunk<Promise<boolean>> {
-    // An unanswered upload may have been stored, and then the same key returns it.
-    return item.upload.status === 'failed' && (item.upload.code === 'network_error' || item.upload.code === 'timeout')
-        ? updateMediaItem(draftId, item.id, { upload: { status: 'uploading', failureCount: 0 } })
-        : restartUpload(draftId, item);
 }
 
 export function retryUploads(draftId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const failedItems = selectDraft(getState(), draftId)?.media.filter(({ upload }) => upload.status === 'failed') ?? [];
-        await Promise.all(failedItems.map((item) => dispatch(retryUpload(draftId, item))));
+        await Promise.all(failedItems.map((item) => dispatch(restartUpload(draftId, item))));
     };
 }

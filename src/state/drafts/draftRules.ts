@@ -40,11 +40,15 @@ export function getValidCheckIn(draft: Draft): LocationFix | null {
     return draft.checkIn && findValidFix([draft.checkIn], getCheckInTarget(draft));
 }
 
+export function isToday({ date, timeZone }: CheckInTarget): boolean {
+    return date === getLocalDate(new Date(), timeZone);
+}
+
 export function isDateInFuture({ date, ballpark }: Draft): boolean {
     return ballpark !== null && date > getLocalDate(new Date(), ballpark.timeZone);
 }
 
-export function hasFailedUpload({ media }: Draft): boolean {
+export function hasFailedUpload({ media }: Pick<Draft, 'media'>): boolean {
     return media.some(({ upload }) => upload.status === 'failed');
 }
 
@@ -65,6 +69,15 @@ export function getIncompleteStep(draft: Draft): DraftStep | null {
 /** A submitted draft belongs to the queue and ignores edits until it is reopened. */
 export function isSubmitted({ send }: Draft): boolean {
     return send.status === 'queued' || send.status === 'failed';
+}
+
+/** A queued draft is `waiting` while offline, `blocked` by a failed upload, and otherwise `sending`. */
+export type DraftStatus = Exclude<Draft['send']['status'], 'queued'> | 'waiting' | 'blocked' | 'sending';
+
+export function getDraftStatus(draft: Draft, isOnline: boolean): DraftStatus {
+    if (draft.send.status !== 'queued') return draft.send.status;
+    if (hasFailedUpload(draft)) return 'blocked';
+    return isOnline ? 'sending' : 'waiting';
 }
 
 const STEP_BY_CODE_PREFIX: [string, DraftStep][] = [
@@ -101,4 +114,15 @@ export function getEditEffects(draft: Draft): EditEffects {
         voidsWitness: original.hasWitness && (isOtherEvent || hasMovedPins || draft.playerId !== original.playerId),
         dropsCheckIn: isCheckInVoid && !getValidCheckIn(draft),
     };
+}
+
+/** Whether the home run will be stored with a check-in: a new one, or that of the pending home run under edit. */
+export function hasCheckIn(draft: Draft): boolean {
+    const hasStoredCheckIn = typeof draft.original?.checkInDistanceM === 'number' && !getEditEffects(draft).dropsCheckIn;
+    return hasStoredCheckIn || getValidCheckIn(draft) !== null;
+}
+
+/** Whether the pending home run under edit keeps the witness that it has. */
+export function keepsWitness(draft: Draft): boolean {
+    return draft.original?.hasWitness === true && !getEditEffects(draft).voidsWitness;
 }

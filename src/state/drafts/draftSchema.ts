@@ -26,11 +26,11 @@ const uploadStateSchema = z.discriminatedUnion('status', [
 ]);
 
 const mediaSchema = z.object({
+    /** Also the idempotency key of `POST /media`. The server frees the key of a failed or expired upload. */
     id: z.string(),
     kind: z.enum(['photo', 'video']),
     /** Null for an item of a stored home run, which exists only on the server. */
     file: z.object({ name: z.string(), mimeType: z.string(), bytes: z.number() }).nullable(),
-    idempotencyKey: z.string(),
     upload: uploadStateSchema,
 });
 
@@ -43,7 +43,7 @@ const sendStateSchema = z.discriminatedUnion('status', [
     z.object({ status: z.literal('refused'), code: z.string() }),
 ]);
 
-/** The stored facts of the pending home run under edit, on which its witness and check-in depend. */
+/** The stored facts of the home run that the draft edits or replaces, on which its witness and check-in depend. */
 const originalSchema = z.object({
     playerId: z.string(),
     date: z.string(),

@@ -48,7 +48,7 @@ export function compressVideo(draftId: string, item: DraftMedia, signal: AbortSi
     };
 }
 
-function sendFile({ id, kind, file, idempotencyKey }: DraftMedia, signal: AbortSignal): AppThunk<Promise<UploadState>> {
+function sendFile({ id, kind, file }: DraftMedia, signal: AbortSignal): AppThunk<Promise<UploadState>> {
     return async (dispatch, _getState, { adapters: { fileStore } }) => {
         if (file && file.bytes > MAX_BYTES[kind]) return { status: 'failed', code: `${kind}_too_large` };
         const body = file && (await fileStore.createUploadBody(file.name, file.mimeType));
@@ -56,7 +56,7 @@ function sendFile({ id, kind, file, idempotencyKey }: DraftMedia, signal: AbortS
 
         const onProgress = (fraction: number): void => void dispatch(progressChanged({ mediaId: id, fraction }));
         onProgress(0);
-        return toUploadState(await dispatch(postMedia({ idempotencyKey, body, signal, onProgress })));
+        return toUploadState(await dispatch(postMedia({ idempotencyKey: id, body, signal, onProgress })));
     };
 }
 

@@ -1,0 +1,1 @@
+export { AddFieldScreen as default } from '../../../src/screens/submit/AddFieldScreen';

@@ -1,0 +1,1 @@
+export { SubmissionsScreen as default } from '../src/screens/submissions/SubmissionsScreen';

@@ -1,0 +1,141 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { useAdapters } from '../../adapters';
+import { NearbyPrompt } from '../../components/ballparks/NearbyPrompt';
+import { ActionBar, BackHeader, Button, Field, Screen, StatePicker, Text, TextField } from '../../components/common';
+import { PositionPicker } from '../../components/map/PositionPicker';
+import { MAX_BALLPARK_NAME_LENGTH, MAX_CITY_LENGTH, normalizeText, STATE_CODES } from '../../domain';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { chooseBallpark } from '../../state/drafts/draftEditing';
+import type { Draft } from '../../state/drafts/draftSchema';
+import { selectDraft } from '../../state/drafts/draftsSlice';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { radius } from '../../styles';
+import { DraftsGate } from './DraftsGate';
+import { useFieldCenter } from './useFieldCenter';
+
+const fieldSchema = z.object({
+    name: z.string().overwrite(normalizeText).min(1, "Enter the field's name."),
+    city: z.string().overwrite(normalizeText).min(1, 'Enter the city or town.'),
+    state: z.enum(STATE_CODES, 'Choose the state.'),
+    position: z.object({ lat: z.number(), lng: z.number() }, 'Tap the field on the map.'),
+});
+
+type FieldValues = z.infer<typeof fieldSchema>;
+
+function getDefaultValues({ ballpark, plate }: Draft): Partial<FieldValues> {
+    const position = plate ?? (ballpark?.isLocal ? { lat: ballpark.lat, lng: ballpark.lng } : undefined);
+    return { name: ballpark?.isLocal ? ballpark.name : '', city: ballpark?.city ?? '', state: ballpark?.state, position };
+}
+
+function AddFieldForm({ draft, header }: { draft: Draft; header: ReactElement }): ReactElement {
+    const { system } = useAdapters();
+    const dispatch = useAppDispatch();
+    const defaultValues = getDefaultValues(draft);
+    const { control, handleSubmit, formState } = useForm<FieldValues>({ resolver: zodResolver(fieldSchema), defaultValues });
+    const [city, state] = useWatch({ control, name: ['city', 'state'] });
+    const { center, nearby, locateDevice } = useFieldCenter(defaultValues.position ?? null, city, state);
+    const allowExit = useDiscardConfirmation(formState.isDirty);
+
+    // The server creates the ballpark when the draft is sent. Until then its dates are judged in the phone's time zone.
+    function saveField({ position, ...fields }: FieldValues): void {
+        const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+        void dispatch(chooseBallpark(draft, { ...fields, ...position, id: system.createId(), isLocal: true, timeZone }));
+        allowExit();
+        router.dismissTo(`/drafts/${draft.id}`);
+    }
+
+    const footer = (
+        <ActionBar>
+            <Button label="Use this field" onPress={handleSubmit(saveField)} />
+        </ActionBar>
+    );
+    return (
+        <Screen header={header} footer={footer} scroll>
+            <Controller
+                control={control}
+                name="name"
+                render={({ field, fieldState }) => (
+                    <TextField
+                        ref={field.ref}
+                        label="Field name"
+                        placeholder="Lincoln Park, Field 3"
+                        autoCapitalize="words"
+                        maxLength={MAX_BALLPARK_NAME_LENGTH}
+                        value={field.value}
+                        onChangeText={field.onChange}
+                        error={fieldState.error?.message}
+                        hint="Only you can see it until a home run there is approved."
+                    />
+                )}
+            />
+            <Controller
+                control={control}
+                name="city"
+                render={({ field, fieldState }) => (
+                    <TextField
+                        ref={field.ref}
+                        label="City"
+                        autoCapitalize="words"
+                        maxLength={MAX_CITY_LENGTH}
+                        value={field.value}
+                        onChangeText={field.onChange}
+                        error={fieldState.error?.message}
+                    />
+                )}
+            />
+            <Controller
+                control={control}
+                name="state"
+                render={({ field, fieldState }) => (
+                    <StatePicker label="State" value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+                )}
+            />
+            <Controller
+                control={control}
+                name="position"
+                render={({ field, fieldState }) => (
+                    <Field label="Where is it?" hint={center && 'Tap home plate on the map.'} error={fieldState.error?.message}>
+                        {center ? (
+                            <PositionPicker
+                                key={`${center.lat},${center.lng}`}
+                                initialCenter={center}
+                                value={field.value ?? null}
+                                onChange={field.onChange}
+                                style={styles.map}
+                            />
+                        ) : (
+                            <>
+                                <Text variant="bodySmall" color="textMuted">
+                                    The map opens once we have your location, or the city and state.
+                                </Text>
+                                <NearbyPrompt nearby={nearby} onLocate={locateDevice} />
+                            </>
+                        )}
+                    </Field>
+                )}
+            />
+        </Screen>
+    );
+}
+
+export function AddFieldScreen(): ReactElement {
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const draft = useAppSelector((state) => selectDraft(state, id));
+    const header = <BackHeader title="Add this field" />;
+
+    return (
+        <DraftsGate header={header}>
+            {draft ? <AddFieldForm draft={draft} header={header} /> : <Redirect href="/submit" />}
+        </DraftsGate>
+    );
+}
+
+const styles = StyleSheet.create({
+    map: { height: 280, borderRadius: radius.lg },
+});

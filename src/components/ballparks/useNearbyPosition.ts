@@ -34,11 +34,10 @@ export function useNearbyPosition(): { nearby: NearbyState; locateDevice: () => 
         }
     }, [location]);
 
-    const locateIfPermitted = useCallback(async () => {
-        if ((await location.getPermission()) === 'granted') {
-            await locateDevice();
-        }
-    }, [locateDevice, location]);
+    const locateIfPermitted = useCallback(
+        () => location.getPermission().then((permission) => (permission === 'granted' ? locateDevice() : undefined)),
+        [locateDevice, location]
+    );
 
     useEffect(() => {
         void locateIfPermitted();

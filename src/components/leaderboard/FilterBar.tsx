@@ -22,7 +22,13 @@ interface FilterBarProps {
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
     return (
         <View style={styles.bar}>
-            <StatePicker compact includeAll value={filters.state} onChange={(state) => onChange({ state })} style={styles.statePicker} />
+            <StatePicker
+                compact
+                includeAll
+                value={filters.state}
+                onChange={(state) => onChange({ state })}
+                style={styles.statePicker}
+            />
             <View style={styles.toggles}>
                 <SegmentedControl
                     label="Type"

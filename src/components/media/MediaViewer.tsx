@@ -10,6 +10,8 @@ import { MediaImage } from './MediaImage';
 import { describeMedia } from './mediaText';
 import { useMediaSource } from './useMediaSource';
 
+type ViewerItem = Pick<MediaItem, 'id' | 'kind'>;
+
 function VideoPage({ mediaId, label }: { mediaId: string; label: string }): ReactElement {
     const { VideoPlayer } = useAdapters();
     const styles = useStyles();
@@ -29,7 +31,7 @@ function VideoPage({ mediaId, label }: { mediaId: string; label: string }): Reac
     return <VideoPlayer {...source} isPlaying accessibilityLabel={label} onError={() => setHasFailed(true)} style={styles.page} />;
 }
 
-interface MediaViewerProps<Item extends MediaItem> {
+interface MediaViewerProps<Item extends ViewerItem> {
     items: readonly Item[];
     initialIndex: number;
     onClose: () => void;
@@ -37,7 +39,7 @@ interface MediaViewerProps<Item extends MediaItem> {
     renderFooter?: (item: Item) => ReactNode;
 }
 
-function ViewerContent<Item extends MediaItem>({
+function ViewerContent<Item extends ViewerItem>({
     items,
     initialIndex,
     onClose,
@@ -100,7 +102,7 @@ function ViewerContent<Item extends MediaItem>({
 }
 
 /** Full-screen photos and video. It is open while mounted. */
-export function MediaViewer<Item extends MediaItem>(props: MediaViewerProps<Item>): ReactElement {
+export function MediaViewer<Item extends ViewerItem>(props: MediaViewerProps<Item>): ReactElement {
     return (
         <Modal
             aria-label="Photos and video"

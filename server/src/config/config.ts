@@ -17,6 +17,8 @@ const listSchema = z.string().transform((list) => list.split(',').map((item) => 
 
 export const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }) });
 
+// The default of app.config.ts.
+const DEFAULT_APP_ID = 'app.bigfly';
 const S3_REQUIRED_VARIABLES = ['S3_ENDPOINT', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 
 export const configSchema = databaseEnvironmentSchema
@@ -40,10 +42,10 @@ export const configSchema = databaseEnvironmentSchema
         OPERATOR_ADDRESS: z.string().optional(),
         OPERATOR_EMAIL: z.email().optional(),
         APPLE_TEAM_ID: z.string().optional(),
-        IOS_BUNDLE_IDENTIFIER: z.string().optional(),
+        IOS_BUNDLE_IDENTIFIER: z.string().default(DEFAULT_APP_ID),
         APP_STORE_URL: httpUrlSchema.optional(),
         PLAY_STORE_URL: httpUrlSchema.optional(),
-        ANDROID_PACKAGE: z.string().optional(),
+        ANDROID_PACKAGE: z.string().default(DEFAULT_APP_ID),
         ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.optional(),
     })
     .refine(

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { type Browser, chromium } from '@playwright/test';
 
+import { findChromium } from '../e2e/support/environment';
 import { fieldColors } from '../src/styles/artwork';
 import { lightColors } from '../src/styles/colors';
 
@@ -66,7 +67,7 @@ async function renderAssets(): Promise<void> {
             size: marker.size * density,
         }))
     );
-    const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+    const browser = await chromium.launch({ executablePath: findChromium() });
     for (const asset of [...ICONS, ...markers]) await renderAsset(browser, asset);
     await browser.close();
 }

@@ -2,6 +2,11 @@ import '@expo/metro-runtime';
 
 import { registerApp } from '../src/root/registerApp';
 import { fakeAdapters } from './adapters';
-import { apiUrl } from './settings';
+import { mountPanel } from './panel/mountPanel';
+import { apiUrl, isPanelHidden } from './settings';
 
 registerApp(fakeAdapters, apiUrl);
+
+if (!isPanelHidden) {
+    mountPanel(apiUrl);
+}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { type APIRequestContext, expect } from '@playwright/test';
 
+import { TEST_PHONES } from '../../dev/testLogins';
 import { FEET_PER_METER, getLocalDate, offsetPosition } from '../../src/domain';
 import type {
     Account,
@@ -14,7 +15,7 @@ import type {
     Upload,
 } from '../../src/state/api/api.generated';
 import { API_URL } from './environment';
-import { createPhone, createPhotoFile, TEST_PHONES } from './testData';
+import { createPhone, createPhotoFile } from './testData';
 
 export interface Session {
     token: string;

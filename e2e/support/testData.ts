@@ -1,8 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 
-export const TEST_PHONES = { reviewer: '+12025550101', parent: '+12025550102', coach: '+12025550103' };
-
 const PHOTO_SOURCE = 'color=0x829AB1:size=960x720,drawbox=y=400:color=0x468849:thickness=fill';
 
 /** A valid US number that no other test uses. The fake gateway sends nothing to it. */

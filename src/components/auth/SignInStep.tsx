@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, spacing } from '../../styles';
-import { ActionBar, BackHeader, Screen, Text } from '../common';
+import { ActionBar, BackHeader, Icon, Screen, Text } from '../common';
+
+// Below this window height, the large introduction would push the input behind the keyboard.
+const MIN_HEIGHT_FOR_INTRODUCTION = 700;
 
 interface SignInStepProps {
     title: string;
@@ -12,25 +15,42 @@ interface SignInStepProps {
     children: ReactNode;
 }
 
-/** The layout of each sign-in screen. The navy introduction scrolls, which leaves room for the keyboard on a small phone. */
 export function SignInStep({ title, message, onBack, actions, children }: SignInStepProps): ReactElement {
     const styles = useStyles();
+    const { height } = useWindowDimensions();
+    const isCompact = height < MIN_HEIGHT_FOR_INTRODUCTION;
+    const wordmark = (
+        <View aria-hidden style={styles.wordmark}>
+            <Icon name="baseball" size={22} color="accent" />
+            <Text variant="stat" color="onHeader" uppercase>
+                Big Fly
+            </Text>
+        </View>
+    );
+    const header = isCompact ? <BackHeader title={title} onBack={onBack} /> : <BackHeader actions={wordmark} onBack={onBack} />;
 
     return (
-        <Screen scroll header={<BackHeader onBack={onBack} />} footer={<ActionBar>{actions}</ActionBar>}>
-            <View style={styles.introduction}>
-                <View style={styles.overscroll} />
-                <Text role="heading" variant="display" color="onHeader" uppercase>
-                    {title}
+        <Screen scroll header={header} footer={<ActionBar>{actions}</ActionBar>}>
+            {isCompact ? (
+                <Text variant="bodySmall" color="textMuted">
+                    {message}
                 </Text>
-                <Text color="onHeaderMuted">{message}</Text>
-            </View>
+            ) : (
+                <View style={styles.introduction}>
+                    <View style={styles.overscroll} />
+                    <Text role="heading" variant="display" color="onHeader" uppercase>
+                        {title}
+                    </Text>
+                    <Text color="onHeaderMuted">{message}</Text>
+                </View>
+            )}
             {children}
         </Screen>
     );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+    wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.xs },
     introduction: {
         gap: spacing.xs,
         margin: -spacing.lg,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { type ColorName, createThemedStyles, DISABLED_OPACITY, MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../styles';
+import { type ColorName, createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,7 +33,7 @@ export function Button(props: ButtonProps): ReactElement {
     const { label, onPress, variant = 'primary', icon, busy = false, disabled = false, accessibilityLabel, style } = props;
     const { colors } = useAppTheme();
     const styles = useStyles();
-    const color = CONTENT_COLORS[variant];
+    const color = disabled ? 'textMuted' : CONTENT_COLORS[variant];
 
     return (
         <Touchable
@@ -41,7 +41,7 @@ export function Button(props: ButtonProps): ReactElement {
             aria-busy={busy}
             disabled={disabled || busy}
             onPress={() => onPress()}
-            style={[styles.button, styles[variant], disabled && styles.disabled, style]}
+            style={[styles.button, styles[variant], disabled && variant !== 'text' && styles.disabled, style]}
         >
             {busy && <ActivityIndicator color={colors[color]} aria-hidden />}
             {!busy && icon && <Icon name={icon} size={20} color={color} />}
@@ -69,6 +69,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     dangerFilled: { backgroundColor: colors.danger },
     text: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, paddingHorizontal: spacing.sm },
     header: { backgroundColor: colors.headerControl },
-    disabled: { opacity: DISABLED_OPACITY },
+    disabled: { backgroundColor: colors.skeleton },
     label: { flexShrink: 1 },
 }));

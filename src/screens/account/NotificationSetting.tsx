@@ -4,6 +4,7 @@ import { Switch } from 'react-native-paper';
 
 import { type PermissionState, useAdapters } from '../../adapters';
 import { Banner, ListRow } from '../../components/common';
+import { useEnablePush } from '../../hooks/usePushRegistration';
 import type { Account } from '../../state/api';
 import { spacing } from '../../styles';
 import { useAccountUpdate } from './useAccountUpdate';
@@ -11,6 +12,7 @@ import { useAccountUpdate } from './useAccountUpdate';
 export function NotificationSetting({ account }: { account: Account }): ReactElement {
     const { notifications, system } = useAdapters();
     const [saveAccount, pendingUpdate] = useAccountUpdate();
+    const enablePush = useEnablePush();
     const [permission, setPermission] = useState<PermissionState>();
     const isEnabled = pendingUpdate?.pushEnabled ?? account.pushEnabled;
 
@@ -23,6 +25,7 @@ export function NotificationSetting({ account }: { account: Account }): ReactEle
 
     async function changeSetting(pushEnabled: boolean): Promise<void> {
         if ((await saveAccount({ pushEnabled })) && pushEnabled) {
+            await enablePush();
             setPermission(await notifications.getPermission());
         }
     }

@@ -48,7 +48,7 @@ export function PhoneScreen(): ReactElement {
     return (
         <SignInStep
             title="Step up to the plate"
-            message="Sign in or create an account with your mobile number."
+            message="Sign in or create an account."
             actions={<Button label="Text me a code" busy={sendResult.isLoading} onPress={submitPhone} />}
         >
             <TextField

@@ -37,7 +37,7 @@ export function usePushRegistration(): void {
     useEffect(() => {
         if (!accountId || !isOnline) return;
         void notifications.getPermission().then((permission) => {
- if (permission === 'granted') void enablePush();
-});
+            if (permission === 'granted') void enablePush();
+        });
     }, [accountId, isOnline, notifications, enablePush]);
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters';
 import { getDistanceFt, isDistanceInRange, type Position } from '../../domain';
 import { COMPACT_FONT_SCALE, createThemedStyles, spacing } from '../../styles';
-import { getBearing, movePosition } from '../../utils/bearing';
+import { movePosition } from '../../utils/bearing';
 import { Button, SegmentedControl } from '../common';
 import { MapFrame } from './MapFrame';
 import { NudgePad } from './pins/NudgePad';
@@ -13,7 +13,7 @@ import { PinMap, type PinMapHandle } from './pins/PinMap';
 import { PinNotice } from './pins/PinNotice';
 import { PinPreviewProvider } from './pins/PinPreview';
 import { PinReadout } from './pins/PinReadout';
-import { isPlateTooFar, type PinName } from './pins/pinState';
+import { getOutfieldBearing, isPlateTooFar, type PinName } from './pins/pinState';
 import { useImageryProblem } from './pins/useImageryProblem';
 import { type PinStateOptions, usePinState } from './pins/usePinState';
 
@@ -61,7 +61,7 @@ export function PinPlacer({ ballpark, rankPreview, nextLabel, onNext, onAddField
     }
 
     function dropLandingPin(origin: Position): void {
-        const position = movePosition(origin, getBearing(origin, ballpark), DEFAULT_LANDING_FT);
+        const position = movePosition(origin, getOutfieldBearing(origin, ballpark), DEFAULT_LANDING_FT);
         movePin('landing', position);
         mapRef.current?.showPins({ plate: origin, landing: position });
     }

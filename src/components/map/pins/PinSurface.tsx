@@ -6,7 +6,7 @@ import { getBearing } from '../../../utils/bearing';
 import { GridMap } from '../GridMap';
 import { createFlightLines, createLandingMarker, createPlateMarker, createRingLabels, createRings } from '../mapShapes';
 import { applyPreview, type PinPreview, usePinPreview } from './PinPreview';
-import type { PinState } from './pinState';
+import { getOutfieldBearing, type Pins, type PinState } from './pinState';
 
 const LABEL_STEP_DEGREES = 90;
 const LABEL_OFFSET_DEGREES = -20;
@@ -17,8 +17,8 @@ interface PinSurfaceProps extends Omit<MapSurfaceProps, 'shapes' | 'isInteractiv
 }
 
 /** Faces the side of the field in use, in coarse steps so that the labels stay still while a pin is adjusted. */
-function getLabelBearing({ plate, landing }: PinState['pins'], ballpark: Position): number {
-    const bearing = getBearing(plate ?? ballpark, landing ?? ballpark);
+function getLabelBearing({ plate, landing }: Pins, ballpark: Position): number {
+    const bearing = plate && landing ? getBearing(plate, landing) : getOutfieldBearing(plate ?? ballpark, ballpark);
     return Math.round(bearing / LABEL_STEP_DEGREES) * LABEL_STEP_DEGREES + LABEL_OFFSET_DEGREES;
 }
 

@@ -1,4 +1,7 @@
 import { getDistanceM, MAX_PLATE_TO_BALLPARK_M, type PinSource, type Position } from '../../../domain';
+import { BEARINGS, getBearing } from '../../../utils/bearing';
+
+const MIN_DISTANCE_FOR_BEARING_M = 10;
 
 export type PinName = 'plate' | 'landing';
 export type Pins = Record<PinName, Position | null>;
@@ -79,6 +82,11 @@ export function reducePins(state: PinState, action: PinAction): PinState {
 
 export function getPlacement({ pins, sources }: PinSnapshot): PinPlacement {
     return { ...pins, pinSource: Object.values(sources).includes('grid') ? 'grid' : 'satellite' };
+}
+
+/** A guess at the direction of play: toward the ballpark's center, or north from a plate at that center. */
+export function getOutfieldBearing(plate: Position, ballpark: Position): number {
+    return getDistanceM(plate, ballpark) < MIN_DISTANCE_FOR_BEARING_M ? BEARINGS.north : getBearing(plate, ballpark);
 }
 
 export function isPlateTooFar(plate: Position | null, ballpark: Position): boolean {

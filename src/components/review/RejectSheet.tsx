@@ -56,7 +56,7 @@ export function RejectSheet({ visible, onClose, onReject }: RejectSheetProps): R
                 label="Note to the family"
                 hint={
                     presetText
-                        ? `They will read: “${presetText}” Your note follows it.`
+                        ? `Follows: “${presetText}”`
                         : 'They will read this and can fix and resubmit.'
                 }
                 value={note}

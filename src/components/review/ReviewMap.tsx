@@ -7,7 +7,7 @@ import { IconButton } from '../common';
 import { FieldMap } from '../map/FieldMap';
 import { getPinPositions, MapModal } from './MapModal';
 
-const WINDOW_HEIGHT_SHARE = 0.26;
+const WINDOW_HEIGHT_SHARE = 0.24;
 
 /** The next home run's map is mounted invisibly, so that its imagery has loaded when its turn comes. */
 export function ReviewMap({ homeRun, nextHomeRun }: { homeRun: ReviewItem; nextHomeRun: ReviewItem | undefined }): ReactElement {

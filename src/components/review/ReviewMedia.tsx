@@ -2,13 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MediaItem } from '../../state/api';
-import { spacing } from '../../styles';
+import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing } from '../../styles';
 import { formatCount } from '../../utils/format';
-import { IconButton, Text } from '../common';
+import { Icon, Text, Touchable } from '../common';
 import { MediaThumbnail } from '../media/MediaThumbnail';
 import { MediaViewer } from '../media/MediaViewer';
 
 const REMOVED_OPACITY = 0.25;
+// One short row, so that all the media of a home run is on screen with the Approve button.
+const THUMBNAIL_HEIGHT = 92;
 
 interface ReviewMediaProps {
     media: MediaItem[];
@@ -18,12 +20,13 @@ interface ReviewMediaProps {
 }
 
 export function ReviewMedia({ media, removedIds = [], onToggle }: ReviewMediaProps): ReactElement {
+    const styles = useStyles();
     const [viewerIndex, setViewerIndex] = useState<number | null>(null);
     const canRemove = media.length - removedIds.length > 1;
 
     return (
         <>
-            <View style={styles.grid}>
+            <View style={styles.row}>
                 {media.map((item, index) => {
                     const isRemoved = removedIds.includes(item.id);
                     const name = item.kind === 'video' ? 'video' : `photo ${index + 1}`;
@@ -38,13 +41,8 @@ export function ReviewMedia({ media, removedIds = [], onToggle }: ReviewMediaPro
                                 />
                             </View>
                             {onToggle && (isRemoved || canRemove) && (
-                                <IconButton
-                                    variant="overlay"
-                                    icon={isRemoved ? 'undo' : 'trash-can-outline'}
-                                    label={`${isRemoved ? 'Keep' : 'Remove'} ${name}`}
-                                    onPress={() => onToggle(item.id)}
-                                    style={styles.toggle}
-                                />
+                                <Touchable label={`${isRemoved ? 'Keep' : 'Remove'} ${name}`} onPress={() => onToggle(item.id)} style={styles.toggle}>
+<View style={styles.toggleDisc}><Icon name={isRemoved ? 'undo' : 'close'} size={18} color="onHeader" /></View></Touchable>
                             )}
                         </View>
                     );
@@ -62,6 +60,8 @@ export function ReviewMedia({ media, removedIds = [], onToggle }: ReviewMediaPro
 
 /** Loads thumbnails into the image cache without showing them. */
 export function MediaPreloader({ media }: { media: MediaItem[] }): ReactElement {
+    const styles = useStyles();
+
     return (
         <View aria-hidden style={styles.preloader}>
             {media.map((item) => (
@@ -71,11 +71,12 @@ export function MediaPreloader({ media }: { media: MediaItem[] }): ReactElement 
     );
 }
 
-const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-    cell: { width: '50%', padding: spacing.xs },
-    thumbnail: { aspectRatio: 4 / 3 },
+const useStyles = createThemedStyles(({ colors }) => ({
+    row: { flexDirection: 'row', gap: spacing.sm },
+    cell: { flex: 1, maxWidth: '50%' },
+    thumbnail: { height: THUMBNAIL_HEIGHT },
     removed: { opacity: REMOVED_OPACITY },
-    toggle: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-    preloader: { position: 'absolute', width: '50%', aspectRatio: 4 / 3, opacity: 0, pointerEvents: 'none' },
-});
+    toggle: { position: 'absolute', top: 0, right: 0, width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, alignItems: 'flex-end', padding: spacing.xs },
+    toggleDisc: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.overlay },
+    preloader: { position: 'absolute', width: '50%', height: THUMBNAIL_HEIGHT, opacity: 0, pointerEvents: 'none' },
+}));

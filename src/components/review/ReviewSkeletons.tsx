@@ -23,12 +23,12 @@ export function CardsSkeleton({ height }: { height: number }): ReactElement {
 export function ReviewItemSkeleton(): ReactElement {
     return (
         <Card flush style={styles.item}>
-            <Skeleton height={220} borderRadius={0} />
+            <Skeleton height={200} borderRadius={0} />
             <View style={styles.details}>
                 <Skeleton width="60%" height={20} />
                 <Skeleton width="45%" />
                 <Skeleton height={48} borderRadius={radius.md} />
-                <Skeleton width="50%" height={116} borderRadius={radius.md} />
+                <Skeleton width="50%" height={92} borderRadius={radius.md} />
             </View>
         </Card>
     );

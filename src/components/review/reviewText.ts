@@ -27,7 +27,7 @@ export function getFlagText({ code, value }: ReviewFlag, { division, ballpark }:
     const amount = value ?? 0;
     switch (code) {
         case 'longForDivision':
-            return { title: `Unusually long for ${division}.`, detail: `Few go past ${amount} ft.` };
+            return { title: `Unusually long for ${division}.`, detail: `Over\u00A0${amount}\u00A0ft.` };
         case 'topTen':
             return { title: `Would rank ${formatRank(amount)} in the nation.` };
         case 'pastPersonalBest':

@@ -56,5 +56,5 @@ export function HomeRunReview({ item, nextItem, onSkip, onDecided }: HomeRunRevi
 
 const styles = StyleSheet.create({
     content: { padding: spacing.lg, paddingBottom: spacing.xs },
-    details: { gap: spacing.md, padding: spacing.lg },
+    details: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
 });

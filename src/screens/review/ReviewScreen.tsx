@@ -31,7 +31,7 @@ export function ReviewScreen(): ReactElement {
     const listButton = queueName === 'homeRuns' && !!queues.homeRuns.count && (
         <IconButton
             variant="header"
-            icon={isListVisible ? 'card-outline' : 'format-list-bulleted'}
+            icon={isListVisible ? 'card-text-outline' : 'format-list-bulleted'}
             label={isListVisible ? 'Review one at a time' : 'Show the whole queue'}
             onPress={() => setIsListVisible(!isListVisible)}
         />

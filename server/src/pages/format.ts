@@ -1,3 +1,4 @@
+import { STATE_NAMES } from '../domain/index.ts';
 import type { HomeRunDetail } from '../schemas/leaderboards.schemas.ts';
 
 const DATE_FORMATS = {
@@ -17,4 +18,8 @@ export function formatRank(rank: number): string {
 /** Practice has its own leaderboard, so a practice rank always says so. */
 export function formatNationalRank({ rank, division, gameType }: Pick<HomeRunDetail, 'rank' | 'division' | 'gameType'>): string {
     return `${formatRank(rank)} in the nation, ${division}${gameType === 'practice' ? ' practice' : ''}`;
+}
+
+export function formatLocality({ city, state }: HomeRunDetail['ballpark']): string {
+    return [city, STATE_NAMES[state]].filter(Boolean).join(', ');
 }

@@ -3,7 +3,7 @@ export const IMAGE_HEIGHT = 630;
 export const MAP_WIDTH = 500;
 export const MAP_LEFT = IMAGE_WIDTH - MAP_WIDTH;
 
-/** The same values as the app's theme and assets/site.css. */
+/** The same values as the app's theme and assets/theme.css. */
 export const COLORS = {
     navy: '#0B1F3A',
     amber: '#F5A623',

@@ -1,4 +1,5 @@
 import type { AppContext } from '../context.ts';
+import { deleteSignInCode } from './auth.service.ts';
 import { deleteRateLimits } from './rateLimits.service.ts';
 import { deleteAccountPlayers } from './status.service.ts';
 
@@ -21,7 +22,9 @@ export async function deleteAccount(context: AppContext, accountId: string): Pro
             .execute();
         await transaction.deleteFrom('sessions').where('accountId', '=', accountId).execute();
         // The purge no longer knows the number, so the rows keyed by it are deleted here.
-        await deleteRateLimits({ ...context, db: transaction }, account.phone);
+        const transactionContext = { ...context, db: transaction };
+        await deleteSignInCode(transactionContext, account.phone);
+        await deleteRateLimits(transactionContext, account.phone);
         await deleteAccountPlayers(transaction, accountId);
     });
 }

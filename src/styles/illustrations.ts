@@ -34,7 +34,7 @@ export const cardPalettes: Record<CardTier, CardPalette> = {
     },
     silver: {
         ...EARNED_COLORS,
-        foil: ['#FFFFFF', '#9DABBE', '#F1F5FA', '#8C9BB1', '#E3EAF3'],
+        foil: ['#CBD5E3', '#93A2B7', '#EBF0F7', '#8C9BB1', '#C3CEDD'],
         skyTop: '#0B1F3A',
         skyBottom: '#4C9BE0',
         glow: '#E3F2FF',

@@ -1,9 +1,13 @@
 import { type ReactElement, useId } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { fieldColors, sceneColors } from '../../styles';
 import { Baseball } from './Baseball';
 import { createDotsPath, createRaysPath, createSparklesPath, createStarsPath } from './paths';
+
+const MAX_DEFAULT_SIZE = 152;
+const WINDOW_HEIGHT_RATIO = 0.18;
 
 const OUTLINE = { stroke: sceneColors.night, strokeWidth: 2.5, strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
 const LAMPS_PATH = createDotsPath([34, 42, 50, 110, 118, 126].flatMap((x) => [[x, 47, 2.6] as const, [x, 55, 2.6] as const]));
@@ -107,14 +111,18 @@ const SUBJECTS = {
 
 interface EmptyArtworkProps {
     name: keyof typeof SUBJECTS;
+    /** Defaults to a size that leaves the message and its action in view on a small phone. */
     size?: number;
 }
 
 /** A round night-game scene for empty, offline and not-available states. */
-export function EmptyArtwork({ name, size = 152 }: EmptyArtworkProps): ReactElement {
+export function EmptyArtwork({ name, size }: EmptyArtworkProps): ReactElement {
     const clipId = useId();
+    const { height } = useWindowDimensions();
+    const diameter = size ?? Math.min(MAX_DEFAULT_SIZE, height * WINDOW_HEIGHT_RATIO);
+
     return (
-        <Svg width={size} height={size} viewBox="0 0 160 160" aria-hidden>
+        <Svg width={diameter} height={diameter} viewBox="0 0 160 160" aria-hidden>
             <Defs>
                 <ClipPath id={clipId}>
                     <Circle cx={80} cy={80} r={80} />

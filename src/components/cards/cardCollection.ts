@@ -30,19 +30,30 @@ export function formatRemainder({ card, progress }: CollectionCard): string {
     return `${remainder} ${REMAINDER_UNITS[card.metric][remainder === 1 ? 0 : 1]} to go`;
 }
 
-function compareCards(left: CollectionCard, right: CollectionCard): number {
-    if (isEarned(left) !== isEarned(right)) return isEarned(left) ? -1 : 1;
-    const tierDifference = CARD_TIERS.indexOf(left.card.tier) - CARD_TIERS.indexOf(right.card.tier);
-    if (isEarned(left)) return -tierDifference || right.card.threshold - left.card.threshold;
-    return getProgressRatio(right) - getProgressRatio(left) || tierDifference;
+/** 0 for the best earned card of a metric and for its next locked card, 1 for the card beyond that, and so on. */
+function getDepth(item: CollectionCard, collection: CollectionCard[]): number {
+    const { metric, threshold } = item.card;
+    const peers = collection.filter((other) => other.card.metric === metric && isEarned(other) === isEarned(item));
+    return peers.filter(({ card }) => (isEarned(item) ? card.threshold > threshold : card.threshold < threshold)).length;
 }
 
-/** Every card definition with its progress: earned cards from the highest tier down, then locked cards from the nearest. */
+function getPriority(item: CollectionCard): number {
+    return isEarned(item) ? CARD_TIERS.indexOf(item.card.tier) : getProgressRatio(item);
+}
+
+/** Every card definition with its progress. Earned cards come first; in both groups the metrics take turns, best or nearest first. */
 export function createCollection(cardProgress: readonly CardProgress[]): CollectionCard[] {
-    return CARD_DEFINITIONS.map((card) => {
+    const collection = CARD_DEFINITIONS.map((card) => {
         const { progress = 0, earnedOn = null } = cardProgress.find(({ cardId }) => cardId === card.id) ?? {};
         return { card, progress, earnedOn };
-    }).sort(compareCards);
+    });
+
+    return [...collection].sort(
+        (left, right) =>
+            Number(isEarned(right)) - Number(isEarned(left)) ||
+            getDepth(left, collection) - getDepth(right, collection) ||
+            getPriority(right) - getPriority(left)
+    );
 }
 
 /** "6 of 24" */

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GAME_TYPES } from '../../domain';
 import type { LeaderboardFilters } from '../../state/leaderboard/leaderboardApi';
 import { spacing } from '../../styles';
 import { GAME_TYPE_LABELS } from '../../utils/format';
 import { SegmentedControl, StatePicker } from '../common';
+
+const MIN_ROW_WINDOW_WIDTH = 360;
 
 const GAME_OPTIONS = GAME_TYPES.map((value) => ({ value, label: GAME_TYPE_LABELS[value] }));
 const SORT_OPTIONS = [
@@ -18,12 +20,19 @@ interface FilterBarProps {
     onChange: (changes: Partial<LeaderboardFilters>) => void;
 }
 
-/** One row where it fits. On a narrow screen or with large text, the toggles wrap below the state picker. */
+/** On a narrow screen or with large text, the toggles move below the state picker. */
+export function useIsFilterBarStacked(): boolean {
+    const { width, fontScale } = useWindowDimensions();
+    return width / fontScale < MIN_ROW_WINDOW_WIDTH;
+}
+
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
+    const isStacked = useIsFilterBarStacked();
+
     return (
-        <View style={styles.bar}>
+        <View style={[styles.bar, !isStacked && styles.row]}>
             <StatePicker
-                compact
+                compact={!isStacked}
                 includeAll
                 value={filters.state}
                 onChange={(state) => onChange({ state })}
@@ -50,8 +59,9 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    statePicker: { flexGrow: 100, flexBasis: 60, minWidth: 60 },
-    toggles: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs, maxWidth: '100%' },
+    bar: { gap: spacing.xs, paddingVertical: spacing.md },
+    row: { flexDirection: 'row' },
+    statePicker: { flexGrow: 1, minWidth: 64 },
+    toggles: { flexGrow: 4, flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
     toggle: { flexGrow: 1, flexShrink: 1 },
 });

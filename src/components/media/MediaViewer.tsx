@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '../../adapters';
@@ -8,6 +9,7 @@ import { createThemedStyles, spacing } from '../../styles';
 import { Button, IconButton, Text } from '../common';
 import { MediaImage } from './MediaImage';
 import { describeMedia } from './mediaText';
+import { PinchZoomView } from './PinchZoomView';
 import { useMediaSource } from './useMediaSource';
 
 type ViewerItem = Pick<MediaItem, 'id' | 'kind'>;
@@ -60,10 +62,10 @@ function ViewerContent<Item extends ViewerItem>({
                 {isVisible && item.kind === 'video' ? (
                     <VideoPage mediaId={item.id} label={label} />
                 ) : (
-                    <MediaImage mediaId={item.id} variant="thumbnail" contentFit="contain" />
-                )}
-                {isVisible && item.kind === 'photo' && (
-                    <MediaImage mediaId={item.id} variant="content" contentFit="contain" label={label} />
+                    <PinchZoomView>
+                        <MediaImage mediaId={item.id} variant="thumbnail" contentFit="contain" />
+                        {isVisible && <MediaImage mediaId={item.id} variant="content" contentFit="contain" label={label} />}
+                    </PinchZoomView>
                 )}
             </View>
         );
@@ -112,7 +114,10 @@ export function MediaViewer<Item extends ViewerItem>(props: MediaViewerProps<Ite
             onRequestClose={props.onClose}
         >
             <SafeAreaProvider>
-                <ViewerContent {...props} />
+                {/* On Android, a modal is outside the app's gesture root. */}
+                <GestureHandlerRootView>
+                    <ViewerContent {...props} />
+                </GestureHandlerRootView>
             </SafeAreaProvider>
         </Modal>
     );
@@ -122,7 +127,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     viewer: { flex: 1, backgroundColor: colors.mediaBackground },
     toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.sm },
     stepper: { flexDirection: 'row', alignItems: 'center' },
-    page: { flex: 1 },
+    page: { flex: 1, overflow: 'hidden' },
     footer: { padding: spacing.lg },
     error: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
 }));

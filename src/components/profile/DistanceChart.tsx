@@ -18,7 +18,7 @@ function getTextAnchor(xRatio: number): 'start' | 'middle' | 'end' {
 }
 
 export function DistanceChart({ layout }: { layout: ChartLayout }): ReactElement {
-    const { colors } = useAppTheme();
+    const { colors, dark } = useAppTheme();
     const [width, setWidth] = useState(0);
     const { points, best, distanceTicks, dateTicks } = layout;
 
@@ -51,7 +51,7 @@ export function DistanceChart({ layout }: { layout: ChartLayout }): ReactElement
                             {label}
                         </Text>
                     ))}
-                    <Path d={`${linePath}V${getY(1)}H${getX(0)}Z`} fill={colors.accent} opacity={0.14} />
+                    <Path d={`${linePath}V${getY(1)}H${getX(0)}Z`} fill={dark ? colors.textMuted : colors.accent} opacity={0.14} />
                     <Path d={linePath} fill="none" stroke={colors.text} strokeWidth={2} strokeLinejoin="round" />
                     {points.length <= MAX_DOT_COUNT && (
                         <Path

@@ -1,7 +1,7 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyArtwork } from '../../components/artwork/EmptyArtwork';
 import {
@@ -18,7 +18,7 @@ import {
 import { HomeRunRow } from '../../components/homeRun/HomeRunRow';
 import { formatBoardName } from '../../components/homeRun/homeRunText';
 import { RowsSkeleton } from '../../components/homeRun/RowsSkeleton';
-import { FilterBar } from '../../components/leaderboard/FilterBar';
+import { FilterBar, useIsFilterBarStacked } from '../../components/leaderboard/FilterBar';
 import { LeaderCard } from '../../components/leaderboard/LeaderCard';
 import { DIVISIONS, STATE_NAMES } from '../../domain';
 import type { LeaderboardEntry } from '../../state/api';
@@ -42,9 +42,12 @@ function EmptyLeaderboard({ filters }: { filters: LeaderboardFilters }): ReactEl
 }
 
 export function LeaderboardScreen(): ReactElement {
-    const { filters, changeFilters, query, entries, fetchedAt, isOffline, snapshotFilters } = useLeaderboard();
+    const { filters, changeFilters, query, entries, fetchedAt, isOffline, hasRefreshFailed, snapshotFilters } = useLeaderboard();
     const hasLeader = filters.sort === 'longest' && entries?.[0]?.rank === 1;
     const firstRowIndex = hasLeader ? 1 : 0;
+    // Two pinned rows of filters would leave little room for the list, so they scroll with it.
+    const isFilterBarInList = useIsFilterBarStacked() && entries !== undefined;
+    const filterBar = <FilterBar filters={filters} onChange={changeFilters} />;
 
     function renderEntry({ item, index }: ListRenderItemInfo<LeaderboardEntry>): ReactElement {
         if (index < firstRowIndex) {
@@ -97,7 +100,15 @@ export function LeaderboardScreen(): ReactElement {
                     action={{ label: 'Show the saved leaderboard', onPress: () => changeFilters(snapshotFilters) }}
                 />
             )}
-            <FilterBar filters={filters} onChange={changeFilters} />
+            {fetchedAt !== undefined && !isOffline && hasRefreshFailed && (
+                <Banner
+                    fullWidth
+                    tone="warning"
+                    title="Couldn't refresh."
+                    message={`Showing results from ${formatTime(fetchedAt)}.`}
+                />
+            )}
+            {!isFilterBarInList && <View style={styles.pinnedFilterBar}>{filterBar}</View>}
             <PagedList
                 // Other filters start at the top of a new list.
                 key={Object.values(filters).join()}
@@ -107,6 +118,7 @@ export function LeaderboardScreen(): ReactElement {
                 keyExtractor={({ id }) => id}
                 getItemType={(_entry, index) => (index < firstRowIndex ? 'leader' : 'row')}
                 renderItem={renderEntry}
+                ListHeaderComponent={isFilterBarInList ? filterBar : null}
                 contentContainerStyle={styles.list}
                 empty={<EmptyLeaderboard filters={filters} />}
                 skeleton={
@@ -121,6 +133,7 @@ export function LeaderboardScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    pinnedFilterBar: { paddingHorizontal: spacing.lg },
     list: { paddingTop: 0, paddingBottom: spacing.lg },
     leaderSkeleton: { marginTop: -spacing.lg, marginBottom: spacing.md },
 });

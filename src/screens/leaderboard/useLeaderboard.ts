@@ -20,6 +20,7 @@ interface Leaderboard {
     /** When `entries` were fetched, in epoch milliseconds. */
     fetchedAt: number | undefined;
     isOffline: boolean;
+    hasRefreshFailed: boolean;
     /** The filters of the leaderboard that is available offline. */
     snapshotFilters: LeaderboardFilters | undefined;
 }
@@ -60,6 +61,7 @@ export function useLeaderboard(): Leaderboard {
         entries,
         fetchedAt: fetchedEntries ? fulfilledTimeStamp : usableSnapshot?.fetchedAt,
         isOffline,
+        hasRefreshFailed: query.isError && !query.isFetchNextPageError,
         snapshotFilters,
     };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCardHeight } from '../../components/cards/cardLayout';
@@ -38,6 +38,7 @@ function ProfileSkeleton(): ReactElement {
 function Profile({ player }: { player: LoadedPlayer }): ReactElement {
     const { id, ownPlayer, profile } = player;
     const { openReport, reportSheet } = useReportSheet();
+    const [isNameHidden, setIsNameHidden] = useState(false);
 
     const action = ownPlayer ? (
         <IconButton variant="header" icon="pencil-outline" label="Edit player" onPress={() => router.push(`/players/${id}/edit`)} />
@@ -51,11 +52,11 @@ function Profile({ player }: { player: LoadedPlayer }): ReactElement {
     );
 
     return (
-        <Screen header={<BackHeader actions={action} />}>
+        <Screen header={<BackHeader preserveCase title={isNameHidden ? player.displayName : undefined} actions={action} />}>
             <OfflineBanner message="This profile may be out of date." />
             <View style={styles.content}>
                 {profile ? (
-                    <PublicProfile player={player} profile={profile} />
+                    <PublicProfile player={player} profile={profile} onNameHiddenChange={setIsNameHidden} />
                 ) : (
                     ownPlayer && <PrivateProfile player={player} ownPlayer={ownPlayer} />
                 )}

@@ -11,7 +11,16 @@ import type { LoadedPlayer } from './PlayerLoader';
 import { ProfileHero } from './ProfileHero';
 import { CardsSection, ChartSection, HighlightsSection } from './ProfileSections';
 
-export function PublicProfile({ player, profile }: { player: LoadedPlayer; profile: PlayerProfile }): ReactElement {
+// The scroll offset at which the hero's name has left the screen.
+const NAME_HIDDEN_OFFSET = 44;
+
+interface PublicProfileProps {
+    player: LoadedPlayer;
+    profile: PlayerProfile;
+    onNameHiddenChange: (isNameHidden: boolean) => void;
+}
+
+export function PublicProfile({ player, profile, onNameHiddenChange }: PublicProfileProps): ReactElement {
     const styles = useStyles();
     const { items: recentHomeRuns, nextCursor } = profile.homeRuns;
     const olderQuery = useListOlderHomeRunsInfiniteQuery(nextCursor ? { playerId: player.id, firstCursor: nextCursor } : skipToken);
@@ -46,6 +55,7 @@ export function PublicProfile({ player, profile }: { player: LoadedPlayer; profi
                     </View>
                 )}
                 ListHeaderComponent={listHeader}
+                onScroll={(event) => onNameHiddenChange(event.nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)}
                 skeleton={null}
                 empty={<View />}
                 contentContainerStyle={styles.list}

@@ -19,13 +19,20 @@ test('earned cards come first, from the highest tier down', () => {
     expect(collection.slice(0, 2).map(({ card }) => card.id)).toEqual(['longestFt-300', 'careerHR-1']);
 });
 
-test('locked cards are ordered by progress', () => {
+test('the best earned card of each metric precedes the second best of any', () => {
+    const cardIds = ['longestFt-250', 'longestFt-300', 'careerHR-1'];
+    const collection = createCollection(cardIds.map((cardId) => ({ cardId, progress: 304, earnedOn: EARNED_ON })));
+
+    expect(collection.slice(0, 3).map(({ card }) => card.id)).toEqual(['longestFt-300', 'careerHR-1', 'longestFt-250']);
+});
+
+test('the next locked cards are ordered by progress', () => {
     const collection = createCollection([
         { cardId: 'statesPlayed-2', progress: 1, earnedOn: null },
-        { cardId: 'careerHR-10', progress: 7, earnedOn: null },
+        { cardId: 'longestFt-125', progress: 110, earnedOn: null },
     ]);
 
-    expect(collection.slice(0, 2).map(({ card }) => card.id)).toEqual(['careerHR-10', 'statesPlayed-2']);
+    expect(collection.slice(0, 2).map(({ card }) => card.id)).toEqual(['longestFt-125', 'statesPlayed-2']);
 });
 
 test('ignores a card id that this app version does not define', () => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '../components/common';
-import { createThemedStyles, spacing } from '../styles';
+import { createThemedStyles } from '../styles';
 
 const TABS: Record<string, { label: string; icon: IconName; selectedIcon: IconName }> = {
     index: { label: 'Leaderboards', icon: 'trophy-outline', selectedIcon: 'trophy' },
@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                             accessibilityShowsLargeContentViewer
                             accessibilityLargeContentTitle={tab.label}
                             onPress={selectTab}
-                            style={styles.tab}
+                            style={[styles.tab, route.name === 'index' && styles.wideTab]}
                         >
                             <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={26} color={color} />
                             <Text variant="captionStrong" color={color} allowFontScaling={false} style={styles.label}>
@@ -58,12 +58,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = createThemedStyles(({ colors }) => ({
     bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.outline },
     tab: {
-        flexGrow: 1,
-        minWidth: 56,
+        flex: 1,
         minHeight: 56,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: spacing.xs,
     },
+    wideTab: { minWidth: 80 },
     label: { fontSize: 11 },
 }));

@@ -38,7 +38,7 @@ export function CodeInput({ value, onChange, error, disabled }: CodeInputProps):
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
                     readOnly={disabled}
-                    autoFocus
+                    autoFocus={!disabled}
                     caretHidden
                     autoComplete="one-time-code"
                     inputMode="numeric"

@@ -17,7 +17,12 @@ export function Avatar({ name, size = 48, ring = false }: AvatarProps): ReactEle
 
     return (
         <View aria-hidden style={[styles.avatar, ring && styles.ring, { width: size, height: size }]}>
-            <Text variant="stat" color="accent" allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size * 0.56 }}>
+            <Text
+                variant="stat"
+                color="accent"
+                allowFontScaling={false}
+                style={{ fontSize: size * 0.44, lineHeight: size * 0.56, paddingHorizontal: 2 }}
+            >
                 {formatInitials(name)}
             </Text>
         </View>

@@ -1,11 +1,13 @@
 import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radius, spacing } from '../../styles';
 import { Button } from './Button';
 import { Text } from './Text';
+
+const MAX_DIALOG_WIDTH = 380;
 
 interface ConfirmOptions {
     title: string;
@@ -23,6 +25,8 @@ const ConfirmContext = createContext<Confirm | null>(null);
 // Paper's Modal is an ordinary view. iOS cannot present a native modal while a sheet is still closing.
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
     const styles = useStyles();
+    const { width, height } = useWindowDimensions();
+    const dialogSize = { width: Math.min(MAX_DIALOG_WIDTH, width - 2 * spacing.xl), maxHeight: height * 0.85 };
     const [request, setRequest] = useState<ConfirmOptions & { resolve: (isConfirmed: boolean) => void }>();
     const [isVisible, setIsVisible] = useState(false);
     useAnnouncement(isVisible ? request?.title : undefined);
@@ -44,7 +48,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
                 {children}
             </View>
             {request && (
-                <Modal visible={isVisible} onDismiss={() => resolveRequest(false)} contentContainerStyle={styles.dialog}>
+                <Modal
+                    visible={isVisible}
+                    onDismiss={() => resolveRequest(false)}
+                    contentContainerStyle={[styles.dialog, dialogSize]}
+                >
                     <ScrollView
                         role="alertdialog"
                         aria-label={request.title}
@@ -81,9 +89,6 @@ export function useConfirm(): Confirm {
 
 const useStyles = createThemedStyles(({ colors }) => ({
     dialog: {
-        width: '88%',
-        maxWidth: 380,
-        maxHeight: '90%',
         alignSelf: 'center',
         backgroundColor: colors.surface,
         borderRadius: radius.xl,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,12 +10,21 @@ interface ScreenProps {
     footer?: ReactNode;
     /** Wraps the children in a scroll view with the screen padding and a 16 pt gap. */
     scroll?: boolean;
+    scrollRef?: Ref<ScrollView>;
     refreshControl?: ScrollViewProps['refreshControl'];
     contentStyle?: StyleProp<ViewStyle>;
     children: ReactNode;
 }
 
-export function Screen({ header, footer, scroll = false, refreshControl, contentStyle, children }: ScreenProps): ReactElement {
+export function Screen({
+    header,
+    footer,
+    scroll = false,
+    scrollRef,
+    refreshControl,
+    contentStyle,
+    children,
+}: ScreenProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
@@ -27,6 +36,7 @@ export function Screen({ header, footer, scroll = false, refreshControl, content
             {header}
             {scroll ? (
                 <ScrollView
+                    ref={scrollRef}
                     keyboardShouldPersistTaps="handled"
                     refreshControl={refreshControl}
                     contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentStyle]}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radius, spacing } from '../../styles';
@@ -38,13 +39,18 @@ export function Sheet({ visible, ...props }: SheetProps): ReactElement {
 function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'visible'>): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const isMotionReduced = useReducedMotion();
 
     return (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.backdrop}>
             <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-            <View
+            <Animated.View
                 onAccessibilityEscape={onClose}
-                style={[styles.sheet, { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom }]}
+                style={[
+                    styles.sheet,
+                    { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom },
+                    !isMotionReduced && animations.rise,
+                ]}
             >
                 <View style={styles.header}>
                     <Text role="heading" variant="title" uppercase style={styles.title}>
@@ -56,14 +62,29 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'vi
                     {children}
                 </ScrollView>
                 {footer && <View style={styles.footer}>{footer}</View>}
-            </View>
+            </Animated.View>
         </KeyboardAvoidingView>
     );
 }
 
+const animations = css.create({
+    rise: {
+        animationName: css.keyframes({ from: { transform: [{ translateY: 64 }] }, to: { transform: [{ translateY: 0 }] } }),
+        animationDuration: 240,
+        animationTimingFunction: 'ease-out',
+    },
+});
+
 const useStyles = createThemedStyles(({ colors }) => ({
     backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
-    sheet: { flexShrink: 1, backgroundColor: colors.background, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+    sheet: {
+        flexShrink: 1,
+        backgroundColor: colors.background,
+        borderTopWidth: 1,
+        borderColor: colors.outline,
+        borderTopLeftRadius: radius.xl,
+        borderTopRightRadius: radius.xl,
+    },
     header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg, paddingTop: spacing.md },
     title: { flex: 1 },
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
@@ -52,12 +52,14 @@ export function StatePicker({
     const styles = useStyles();
     const { width } = useWindowDimensions();
     const dropdownRef = useRef<IDropdownRef>(null);
-    const options = useMemo(() => createOptions(includeAll), [includeAll]);
+    const [options, setOptions] = useState(() => createOptions(includeAll));
     const emptyText = includeAll ? 'All states' : 'Choose a state';
     const valueText = value ? STATE_NAMES[value] : emptyText;
 
     function openDialog(): void {
         Keyboard.dismiss();
+        // Dropdown keeps the previous search results until it receives a new array.
+        setOptions(createOptions(includeAll));
         dropdownRef.current?.open();
     }
 

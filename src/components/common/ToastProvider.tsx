@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, use, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -7,8 +7,8 @@ import { radius, spacing } from '../../styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-// Clears a tab bar or an action bar.
-const BOTTOM_OFFSET = 72;
+// Clears an action bar that sits on the tab bar.
+const BOTTOM_OFFSET = 124;
 const DURATION_MS = 4000;
 const LONG_DURATION_MS = 7000;
 
@@ -35,26 +35,31 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         <ToastContext value={showToast}>
             {children}
             {toast && (
-                <Snackbar
-                    key={toast.id}
-                    visible={toast.isVisible}
-                    action={toast.action}
-                    duration={isError || toast.action ? LONG_DURATION_MS : DURATION_MS}
-                    onDismiss={hideToast}
-                    wrapperStyle={styles.wrapper}
-                    style={styles.toast}
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    style={[StyleSheet.absoluteFill, toast.action ? styles.interactive : styles.inert]}
                 >
-                    <View style={styles.content}>
-                        <Icon
-                            name={isError ? 'alert-circle' : 'check-circle'}
-                            size={20}
-                            color={isError ? 'accent' : 'onHeaderVerified'}
-                        />
-                        <Text variant="bodySmall" color="onHeader" style={styles.message}>
-                            {toast.message}
-                        </Text>
-                    </View>
-                </Snackbar>
+                    <Snackbar
+                        key={toast.id}
+                        visible={toast.isVisible}
+                        action={toast.action}
+                        duration={isError || toast.action ? LONG_DURATION_MS : DURATION_MS}
+                        onDismiss={hideToast}
+                        wrapperStyle={styles.wrapper}
+                        style={styles.toast}
+                    >
+                        <View style={styles.content}>
+                            <Icon
+                                name={isError ? 'alert-circle' : 'check-circle'}
+                                size={20}
+                                color={isError ? 'accent' : 'onHeaderVerified'}
+                            />
+                            <Text variant="bodySmall" color="onHeader" style={styles.message}>
+                                {toast.message}
+                            </Text>
+                        </View>
+                    </Snackbar>
+                </KeyboardAvoidingView>
             )}
         </ToastContext>
     );
@@ -69,7 +74,9 @@ export function useToast(): ShowToast {
 }
 
 const styles = StyleSheet.create({
-    wrapper: { bottom: BOTTOM_OFFSET },
+    interactive: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    inert: { justifyContent: 'flex-end', pointerEvents: 'none' },
+    wrapper: { position: 'relative', marginBottom: BOTTOM_OFFSET },
     toast: { marginHorizontal: spacing.lg, borderRadius: radius.md },
     content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     message: { flex: 1 },

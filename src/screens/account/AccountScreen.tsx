@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AccountIdentity } from '../../components/account/AccountIdentity';
 import { EmptyArtwork } from '../../components/artwork/EmptyArtwork';
 import { Button, Card, Divider, ListRow, OfflineBanner, Screen, SignedOutView, TabHeader } from '../../components/common';
 import type { Account } from '../../state/api';
@@ -8,7 +9,6 @@ import { selectBlockedPlayerIds } from '../../state/blocks/blockedPlayerIdsSlice
 import { useAppSelector } from '../../state/hooks';
 import { selectAccount } from '../../state/session/accountSlice';
 import { formatCount } from '../../utils/format';
-import { formatPhone } from '../../utils/phone';
 import { NotificationSetting } from './NotificationSetting';
 import { RoleSetting } from './RoleSetting';
 import { useSignOut } from './useSignOut';
@@ -20,7 +20,9 @@ function AccountSettings({ account }: { account: Account }): ReactElement {
     const { signOut, isSigningOut } = useSignOut();
     const header = (
         <>
-            <TabHeader title="Account" />
+            <TabHeader title="Account">
+                <AccountIdentity account={account} />
+            </TabHeader>
             <OfflineBanner message="Changes need a connection." />
         </>
     );
@@ -28,8 +30,6 @@ function AccountSettings({ account }: { account: Account }): ReactElement {
     return (
         <Screen scroll header={header}>
             <Card flush>
-                <ListRow icon="cellphone" title={formatPhone(account.phone)} subtitle="Only you can see your number" />
-                <Divider />
                 <RoleSetting account={account} />
                 <Divider />
                 <NotificationSetting account={account} />

@@ -31,7 +31,7 @@ function describePlayers(firstNames: string[]): string {
         return 'Any players and their cards';
     }
     const subject = firstNames.length > MAX_LISTED_NAME_COUNT ? formatCount(firstNames.length, 'player') : firstNames.join(', ');
-    return `The profiles and cards of ${subject}`;
+    return `Profiles and cards for ${subject}`;
 }
 
 export function DeleteAccountScreen(): ReactElement {
@@ -74,7 +74,7 @@ export function DeleteAccountScreen(): ReactElement {
         <Screen scroll header={header} footer={footer}>
             <Card style={styles.losses}>
                 <Text role="heading" variant="title">
-                    This can&apos;t be undone. You&apos;ll lose:
+                    What you&apos;ll lose for good
                 </Text>
                 <IconText icon="account-group-outline" iconColor="danger" color="text">
                     {describePlayers(firstNames)}

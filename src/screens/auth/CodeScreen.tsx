@@ -35,7 +35,14 @@ export function CodeScreen(): ReactElement {
 
     return (
         <SignInStep title="Check your texts" message={`We sent a code to ${formatPhone(phone)}.`} actions={action}>
-            <CodeInput value={entry.code} onChange={entry.changeCode} error={entry.errorText} disabled={entry.needsNewCode} />
+            {/* Remounting focuses the input again once a new code is on its way. */}
+            <CodeInput
+                key={String(entry.needsNewCode)}
+                value={entry.code}
+                onChange={entry.changeCode}
+                error={entry.errorText}
+                disabled={entry.needsNewCode}
+            />
             {isLockedOut && (
                 <Banner tone="danger" icon="timer-sand" title={LOCKOUT_TITLE} message="Wait a minute, then send a new one." />
             )}

@@ -10,7 +10,7 @@ import { SignInStep } from '../../components/auth/SignInStep';
 import { Button, Checkbox, ChoiceCards, InlineError } from '../../components/common';
 import { ACCOUNT_ROLES } from '../../domain';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
-import { useSignOutMutation, useUpdateAccountMutation } from '../../state/api';
+import { sendRequest, useUpdateAccountMutation } from '../../state/api';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectNeedsRegistration } from '../../state/session/accountSlice';
 import { sessionEnded } from '../../state/session/sessionSlice';
@@ -36,7 +36,7 @@ export function RoleScreen(): ReactElement {
     const openWebPage = useOpenWebPage();
     const { closeSignIn, finishRegistration } = useSignInExit();
     const [updateAccount, updateResult] = useUpdateAccountMutation();
-    const [signOut] = useSignOutMutation();
+
     const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(registrationSchema) });
     const errorText = Object.values(formState.errors)[0]?.message ?? (updateResult.error && getErrorText(updateResult.error));
 
@@ -47,9 +47,10 @@ export function RoleScreen(): ReactElement {
         }
     });
 
-    async function cancelRegistration(): Promise<void> {
+    function cancelRegistration(): void {
         closeSignIn();
-        await signOut();
+        // Not awaited, and not an RTK mutation, which ending the session would abort.
+        void dispatch(sendRequest({ method: 'DELETE', url: '/auth/session' }));
         dispatch(sessionEnded({ reason: 'signedOut' }));
     }
 

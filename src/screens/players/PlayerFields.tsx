@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 
-import { Checkbox, ChoiceCards, StatePicker, TextField } from '../../components/common';
+import { Checkbox, ChoiceCards, Field, StatePicker, TextField } from '../../components/common';
 import { DivisionField } from '../../components/players/DivisionField';
 import { computeDivision, getDisplayName, isValidName, normalizeText } from '../../domain';
 import type { OwnPlayer } from '../../state/api';
+import { spacing } from '../../styles';
 import { parseBirthYear, type PlayerFormValues } from './playerFormSchema';
 
 const BIRTHDAY_OPTIONS = [
@@ -30,7 +31,7 @@ interface PlayerFieldsProps {
 
 function getNameHint(firstName: string, lastName: string, player: OwnPlayer | undefined): string {
     if (!isValidName(firstName) || !isValidName(lastName)) {
-        return 'Only the initial is shown to others.';
+        return 'Others only ever see the first name and last initial.';
     }
     const displayName = getDisplayName({ firstName, lastName });
     const needsReview = player?.publicName && player.publicName !== displayName;
@@ -43,6 +44,7 @@ export function PlayerFields({ form, player, seasonYear }: PlayerFieldsProps): R
     const { control, setFocus } = form;
     const values = useWatch({ control });
     const { bornAfterMay1 } = values;
+    const nameHint = getNameHint(normalizeText(values.firstName ?? ''), normalizeText(values.lastName ?? ''), player);
     const birthYear = parseBirthYear(values.birthYear ?? '', seasonYear, player?.birthYear);
     const computedDivision =
         birthYear && bornAfterMay1 !== undefined ? computeDivision({ birthYear, bornAfterMay1 }, seasonYear) : undefined;
@@ -68,17 +70,22 @@ export function PlayerFields({ form, player, seasonYear }: PlayerFieldsProps): R
 
     return (
         <>
-            {renderTextField('firstName', {
-                ...NAME_INPUT_PROPS,
-                label: 'First name',
-                onSubmitEditing: () => setFocus('lastName'),
-            })}
-            {renderTextField('lastName', {
-                ...NAME_INPUT_PROPS,
-                label: 'Last name',
-                hint: getNameHint(normalizeText(values.firstName ?? ''), normalizeText(values.lastName ?? ''), player),
-                onSubmitEditing: () => setFocus('birthYear'),
-            })}
+            <Field hint={nameHint}>
+                <View style={styles.names}>
+                    {renderTextField('firstName', {
+                        ...NAME_INPUT_PROPS,
+                        style: styles.name,
+                        label: 'First name',
+                        onSubmitEditing: () => setFocus('lastName'),
+                    })}
+                    {renderTextField('lastName', {
+                        ...NAME_INPUT_PROPS,
+                        label: 'Last name',
+                        style: styles.name,
+                        onSubmitEditing: () => setFocus('birthYear'),
+                    })}
+                </View>
+            </Field>
             {renderTextField('birthYear', { label: 'Birth year', placeholder: 'YYYY', inputMode: 'numeric', autoComplete: 'off' })}
             <Controller
                 control={control}
@@ -135,3 +142,8 @@ export function PlayerFields({ form, player, seasonYear }: PlayerFieldsProps): R
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    names: { flexDirection: 'row', gap: spacing.sm },
+    name: { flex: 1 },
+});

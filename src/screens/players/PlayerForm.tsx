@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ReactElement, useRef } from 'react';
+import { type FieldErrors, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import { ActionBar, BackHeader, Button, InlineError, OfflineBanner, Screen, useToast } from '../../components/common';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -11,7 +12,7 @@ import { getErrorText } from '../../utils/errorText';
 import { navigateBack } from '../../utils/navigateBack';
 import { DeletePlayerButton } from './DeletePlayerButton';
 import { PlayerFields } from './PlayerFields';
-import { createPlayerFormSchema, getDefaultValues } from './playerFormSchema';
+import { createPlayerFormSchema, getDefaultValues, type PlayerFormValues } from './playerFormSchema';
 import { useSavePlayer } from './useSavePlayer';
 
 /** Edits `player`, or adds a player when it is absent. */
@@ -19,14 +20,16 @@ export function PlayerForm({ player }: { player?: OwnPlayer }): ReactElement {
     const seasonYear = dayjs().year();
     const showToast = useToast();
     const savePlayer = useSavePlayer(player);
-    const form = useForm({
+    const form = useForm<PlayerFormValues>({
         resolver: zodResolver(createPlayerFormSchema(seasonYear, player?.birthYear)),
         defaultValues: getDefaultValues(player),
     });
     const { errors, isDirty, isSubmitting } = form.formState;
     const allowExit = useDiscardConfirmation(isDirty);
 
-    const submitForm = form.handleSubmit(async (values) => {
+    const scrollRef = useRef<ScrollView>(null);
+
+    async function saveValues(values: PlayerFormValues): Promise<void> {
         try {
             const { firstName, isNameChangePending } = await savePlayer(values);
             const updateText = isNameChangePending ? "Saved. We'll review the new name before others see it." : 'Changes saved.';
@@ -36,7 +39,14 @@ export function PlayerForm({ player }: { player?: OwnPlayer }): ReactElement {
         } catch (error) {
             form.setError('root', { message: getErrorText(error) });
         }
-    });
+    }
+
+    // The form focuses an invalid text field, which brings it into view; the controls below those cannot take focus.
+    function revealErrors({ firstName, lastName, birthYear, bornAfterMay1 }: FieldErrors<PlayerFormValues>): void {
+        if (!firstName && !lastName && !birthYear && !bornAfterMay1) {
+            scrollRef.current?.scrollToEnd();
+        }
+    }
 
     function leaveDeletedPlayer(): void {
         allowExit();
@@ -59,12 +69,16 @@ export function PlayerForm({ player }: { player?: OwnPlayer }): ReactElement {
     const footer = (
         <ActionBar>
             {!!errorText && <InlineError message={errorText} />}
-            <Button label={player ? 'Save changes' : 'Save player'} busy={isSubmitting} onPress={submitForm} />
+            <Button
+                label={player ? 'Save changes' : 'Save player'}
+                busy={isSubmitting}
+                onPress={() => form.handleSubmit(saveValues, revealErrors)()}
+            />
         </ActionBar>
     );
 
     return (
-        <Screen scroll header={header} footer={footer}>
+        <Screen scroll scrollRef={scrollRef} header={header} footer={footer}>
             <PlayerFields form={form} player={player} seasonYear={seasonYear} />
             {player && <DeletePlayerButton player={player} onDeleted={leaveDeletedPlayer} />}
         </Screen>

@@ -5,34 +5,52 @@ import type { AppContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 import type { BoardQuery, DistanceCount, LeaderboardEntry, LeaderboardQuery } from '../schemas/leaderboards.schemas.ts';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT, type Page } from '../utils/cursor.ts';
-import { selectPublicHomeRunSummaries, toHomeRunSummary } from './homeRunSummaries.service.ts';
+import {
+    selectPublicHomeRunSummaries,
+    toHomeRunSummary,
+    type HomeRunSummaryQuery,
+    type HomeRunSummaryRow,
+} from './homeRunSummaries.service.ts';
 import { NATIONAL_REGION } from './leaderboardCounts.service.ts';
-import { RANK_KEY_SQL, selectRankOnBoard } from './ranks.service.ts';
+import { RANK_KEY_SQL, selectRank, selectRankOnBoard } from './ranks.service.ts';
 import { getRecencyKey, orderByRecency, recencyKeySchema } from './recencyOrder.ts';
 
 const rankKeySchema = z.tuple([z.int(), z.string(), z.string(), z.string()]);
 
-/** A cursor holds the sort key of its page's last row, so approvals and deletions between requests shift no other row. */
-export async function getLeaderboard({ db, config }: AppContext, query: LeaderboardQuery): Promise<Page<LeaderboardEntry>> {
-    const { division, game, state, sort, cursor } = query;
-    let rowQuery = selectPublicHomeRunSummaries(db)
-        .select(['homeRuns.submittedAt', selectRankOnBoard(query).as('rank')])
+type RankedRow = HomeRunSummaryRow & { rank: number };
+
+function selectBoardRows(db: Database, { division, game, state }: LeaderboardQuery): HomeRunSummaryQuery {
+    const rowQuery = selectPublicHomeRunSummaries(db)
         .where('homeRuns.division', '=', division)
         .where('homeRuns.gameType', '=', game)
         .limit(PAGE_QUERY_LIMIT);
-    if (state) rowQuery = rowQuery.where('homeRuns.state', '=', state);
+    return state ? rowQuery.where('homeRuns.state', '=', state) : rowQuery;
+}
 
-    if (sort === 'recent') {
-        rowQuery = orderByRecency(rowQuery, decodeCursor(config.HMAC_SECRET, cursor, recencyKeySchema));
-    } else {
-        const lastKey = decodeCursor(config.HMAC_SECRET, cursor, rankKeySchema);
-        if (lastKey) rowQuery = rowQuery.where(sql<SqlBool>`(${RANK_KEY_SQL}) > (${sql.join(lastKey)})`);
-        rowQuery = rowQuery.orderBy(RANK_KEY_SQL);
-    }
+/** The ranks of this order are consecutive, so only the first row's is computed. */
+async function loadLongestPage({ db, config }: AppContext, query: LeaderboardQuery): Promise<Page<RankedRow>> {
+    const lastKey = decodeCursor(config.HMAC_SECRET, query.cursor, rankKeySchema);
+    const rank = selectRank(query.state ? 'state' : 'national');
+    const firstRank = sql<number | null>`CASE WHEN row_number() OVER (ORDER BY ${RANK_KEY_SQL}) = 1 THEN ${rank} END`;
+    const rows = await selectBoardRows(db, query)
+        .select(['homeRuns.submittedAt', firstRank.as('firstRank')])
+        .where(lastKey ? sql<SqlBool>`(${RANK_KEY_SQL}) > (${sql.join(lastKey)})` : sql.lit(true))
+        .orderBy(RANK_KEY_SQL)
+        .execute();
+    const rankedRows = rows.map((row, index) => ({ ...row, rank: Number(rows[0]?.firstRank) + index }));
+    return createPage(config.HMAC_SECRET, rankedRows, (row) => [-row.distanceFt, ...getRecencyKey(row)]);
+}
 
-    const { items, nextCursor } = createPage(config.HMAC_SECRET, await rowQuery.execute(), (row) =>
-        sort === 'recent' ? getRecencyKey(row) : [-row.distanceFt, ...getRecencyKey(row)]
-    );
+async function loadRecentPage({ db, config }: AppContext, query: LeaderboardQuery): Promise<Page<RankedRow>> {
+    const lastKey = decodeCursor(config.HMAC_SECRET, query.cursor, recencyKeySchema);
+    const rowQuery = selectBoardRows(db, query).select(['homeRuns.submittedAt', selectRankOnBoard(query).as('rank')]);
+    return createPage(config.HMAC_SECRET, await orderByRecency(rowQuery, lastKey).execute(), getRecencyKey);
+}
+
+/** A cursor holds the sort key of its page's last row, so approvals and deletions between requests shift no other row. */
+export async function getLeaderboard(context: AppContext, query: LeaderboardQuery): Promise<Page<LeaderboardEntry>> {
+    const loadPage = query.sort === 'recent' ? loadRecentPage : loadLongestPage;
+    const { items, nextCursor } = await loadPage(context, query);
     return { items: items.map((row) => ({ ...toHomeRunSummary(row), rank: row.rank })), nextCursor };
 }
 

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { AppContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
@@ -16,9 +16,12 @@ import { getRecencyKey, orderByRecency, recencyKeySchema } from './recencyOrder.
 
 const HIGHLIGHT_COUNT = 12;
 
-const LONGEST_HOME_RUN_IDS_SQL = sql<string[]>`array(
-    SELECT id::text FROM home_runs WHERE player_id = players.id AND is_public ORDER BY ${RANK_KEY_SQL} LIMIT ${sql.lit(HIGHLIGHT_COUNT)}
-)`;
+/** With `playerId` as a value rather than a join, the planner knows when a player has too many home runs to sort. */
+function selectLongestHomeRunIds(playerId: string): RawBuilder<string[]> {
+    return sql`array(
+        SELECT id::text FROM home_runs WHERE player_id = ${playerId} AND is_public ORDER BY ${RANK_KEY_SQL} LIMIT ${HIGHLIGHT_COUNT}
+    )`;
+}
 
 function createNotFoundError(playerId: string): ApiError {
     return new ApiError('player_not_found', `No public profile has id ${playerId}`);
@@ -67,7 +70,7 @@ export async function getPlayerProfile(context: AppContext, playerId: string): P
         .selectFrom('players')
         .innerJoin('playerStats', 'playerStats.playerId', 'players.id')
         .select(['publicName', 'homeState', 'birthYear', 'bornAfterMay1', 'divisionOverride', 'latestGameDivision'])
-        .select([...STATS_COLUMNS, EARNED_DATES_SQL.as('earnedDates'), LONGEST_HOME_RUN_IDS_SQL.as('longestHomeRunIds')])
+        .select([...STATS_COLUMNS, EARNED_DATES_SQL.as('earnedDates'), selectLongestHomeRunIds(playerId).as('longestHomeRunIds')])
         .where('players.id', '=', playerId)
         .executeTakeFirst();
     const longestHomeRunId = player?.longestHomeRunIds[0];

@@ -62,6 +62,7 @@
     background: var(--background);
     color: inherit;
     font: inherit;
+    outline-offset: -2px;
 }
 
 .field textarea {

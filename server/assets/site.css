@@ -65,6 +65,7 @@ address {
 }
 
 .hero h1 {
+    text-wrap: balance;
     font: italic 800 clamp(2rem, 9.5vw, 3.25rem)/1.05 var(--display-font);
 }
 
@@ -105,6 +106,7 @@ address {
 }
 
 .aside {
+    text-wrap: balance;
     margin: 12px 8px 0;
     color: var(--text-muted);
     font-size: 0.875rem;

@@ -40,9 +40,13 @@ function getDistanceOrder({ lat, lng }: Position): RawBuilder<number> {
     return sql`sind((lat - ${lat}) / 2) ^ 2 + cosd(lat) * cosd(${lat}) * sind((lng - ${lng}) / 2) ^ 2`;
 }
 
-/** Whole words before prefixes, a name before a city, a real name before a generated one, and then the shortest. */
+/**
+ * The state whose code ends the query comes first, since codes such as "in" and "la" also match words. Then whole words
+ * before prefixes, a name before a city, a real name before a generated one, and the shortest.
+ */
 function getRelevanceOrder(terms: SearchTerm[]): RawBuilder<unknown> {
-    return sql`${matchesTerms(terms, 'wholeWordInName')} DESC, ${matchesTerms(terms, 'wholeWord')} DESC,
+    const stateCode = terms.at(-1)?.word.toUpperCase();
+    return sql`state::text = ${stateCode} DESC, ${matchesTerms(terms, 'wholeWordInName')} DESC, ${matchesTerms(terms, 'wholeWord')} DESC,
         is_generated_name(name), length(search_vector), length(name), name`;
 }
 

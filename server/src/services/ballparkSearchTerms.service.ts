@@ -32,19 +32,29 @@ export interface SearchTerm {
     alternatives: string[];
 }
 
-function createTerm(word: string): SearchTerm {
+function createTerm(word: string, previousWord: string | undefined): SearchTerm {
     const synonyms = SYNONYM_GROUPS.find((group) => group.includes(word)) ?? [];
+    // "O'Fallon" is stored as one word, and is also typed as "o fallon".
+    const joinedWords = previousWord?.length === 1 ? [previousWord + word] : [];
     const states = STATE_WORDS.filter(
         ({ code, words }) => code.toLowerCase() === word || words.some((name) => name.startsWith(word))
     );
-    return { word, alternatives: [...synonyms.filter((synonym) => !synonym.startsWith(word)), ...states.map(({ code }) => code)] };
+    return {
+        word,
+        alternatives: [
+            ...synonyms.filter((synonym) => !synonym.startsWith(word)),
+            ...joinedWords,
+            ...states.map(({ code }) => code),
+        ],
+    };
 }
 
+/** One term per distinct word, in the order of their last occurrence. */
 export async function parseTerms(db: Database, text: string): Promise<SearchTerm[]> {
     const { rows } = await sql<{ lexeme: string }>`
-        SELECT lexeme FROM unnest(split_search_words(${text})) ORDER BY positions[1] LIMIT ${MAX_TERM_COUNT}
+        SELECT lexeme FROM unnest(split_search_words(${text})) ORDER BY positions[cardinality(positions)] LIMIT ${MAX_TERM_COUNT}
     `.execute(db);
-    return rows.map(({ lexeme }) => createTerm(lexeme));
+    return rows.map(({ lexeme }, index) => createTerm(lexeme, rows[index - 1]?.lexeme));
 }
 
 export function removeGenericTerms(terms: SearchTerm[]): SearchTerm[] {

@@ -41,7 +41,7 @@ async function writeValidatedFile(source: Readable, outputPath: string, declared
     return format ?? detectFormat(header);
 }
 
-function toApiError(error: unknown): ApiError {
+function toReceiveError(error: unknown): ApiError {
     if (error instanceof ApiError) return error;
     if (error instanceof Error && 'syscall' in error && (error.syscall === 'open' || error.syscall === 'write')) {
         return new ApiError('service_unavailable', 'the temporary directory is not writable', { cause: error });
@@ -54,28 +54,22 @@ function toApiError(error: unknown): ApiError {
 /** Streams the part named `file` to `outputPath` and returns the format of its bytes. The caller removes the file. */
 export function receiveFile(request: Request, response: Response, outputPath: string): Promise<MediaFormat> {
     return new Promise<MediaFormat>((resolve, reject) => {
-        let format: MediaFormat | undefined;
+        let pendingWrite: Promise<MediaFormat> | undefined;
         const storage: StorageEngine = {
             _handleFile(_request, file, callback) {
-                writeValidatedFile(file.stream, outputPath, getDeclaredFileSize(request)).then(
-                    (detectedFormat) => {
-                        format = detectedFormat;
-                        callback(null, {});
-                    },
-                    (error: unknown) => {
-                        // multer reports an error only after the rest of the body has arrived.
-                        reject(error);
-                        callback(error);
-                    }
-                );
+                pendingWrite = writeValidatedFile(file.stream, outputPath, getDeclaredFileSize(request));
+                pendingWrite.then(() => callback(null, {}), callback);
+                // multer reports an error only after the rest of the body has arrived.
+                pendingWrite.catch(reject);
             },
             _removeFile: (_request, _file, callback) => callback(null),
         };
         multer({ storage, limits: MULTER_LIMITS }).single('file')(request, response, (error: unknown) => {
-            if (format && !error) resolve(format);
+            // A refused file aborts its stream, so the error of the write is the cause and takes precedence over multer's.
+            if (pendingWrite) pendingWrite.then((format) => (error ? reject(error) : resolve(format)), reject);
             else reject(error ?? new ApiError('media_missing', 'body has no multipart part named "file"'));
         });
     }).catch((error: unknown) => {
-        throw toApiError(error);
+        throw toReceiveError(error);
     });
 }

@@ -24,39 +24,42 @@ export function enqueueConversion(db: Database, mediaId: string, kind: MediaKind
     return enqueueJob(db, CONVERSION_JOB, { mediaId }, { queueName: `${kind}Conversion`, jobKey: `${CONVERSION_JOB}:${mediaId}` });
 }
 
-/** Returns the columns of the outcome. Throws when a retry can succeed. */
-async function convertOriginal(
-    context: AppContext,
-    mediaId: string,
-    kind: MediaKind,
-    directory: string
-): Promise<Updateable<Media>> {
-    const original = await context.storage.get(getStorageKey(mediaId, 'original'));
-    if (!original) return { status: 'failed', failureCode: 'media_not_found' };
-    const inputPath = path.join(directory, 'original');
-    await pipeline(original.stream, createWriteStream(inputPath));
-    try {
-        const convert = kind === 'video' ? convertVideo : convertHeic;
-        return await storeConvertedFiles(context, mediaId, await convert(inputPath, directory));
-    } catch (error) {
-        if (!(error instanceof ApiError) || error.status >= 500) throw error;
-        context.logger.warn({ mediaId, code: error.code }, 'Conversion failed');
-        return { status: 'failed', failureCode: error.code };
-    }
-}
-
-/** Idempotent. The row may be deleted at any time during the conversion. */
-export async function convertMedia(context: AppContext, mediaId: string): Promise<void> {
-    const media = await context.db
+async function findUnconvertedKind(db: Database, mediaId: string): Promise<MediaKind | undefined> {
+    const media = await db
         .selectFrom('media')
         .select('kind')
         .where('id', '=', mediaId)
         .where('status', '=', 'uploading')
         .where('deletedAt', 'is', null)
         .executeTakeFirst();
-    if (media) {
-        const outcome = await withTemporaryDirectory((directory) => convertOriginal(context, mediaId, media.kind, directory));
-        await context.db.updateTable('media').set(outcome).where('id', '=', mediaId).where('status', '=', 'uploading').execute();
+    return media?.kind;
+}
+
+async function recordOutcome(db: Database, mediaId: string, outcome: Updateable<Media>): Promise<void> {
+    await db.updateTable('media').set(outcome).where('id', '=', mediaId).where('status', '=', 'uploading').execute();
+}
+
+async function convertOriginal(context: AppContext, mediaId: string, kind: MediaKind, directory: string): Promise<void> {
+    const original = await context.storage.get(getStorageKey(mediaId, 'original'));
+    if (!original) throw new ApiError('media_not_found', `The storage has no original file for media ${mediaId}`);
+    const inputPath = path.join(directory, 'original');
+    await pipeline(original.stream, createWriteStream(inputPath));
+    const converted = await (kind === 'video' ? convertVideo : convertHeic)(inputPath, directory);
+    // The row may have been deleted, or converted by another worker, in the meantime.
+    if (await findUnconvertedKind(context.db, mediaId)) {
+        await recordOutcome(context.db, mediaId, await storeConvertedFiles(context, mediaId, converted));
+    }
+}
+
+/** Idempotent. A fault of the file marks the upload as failed; any other error is thrown, so that the job is retried. */
+export async function convertMedia(context: AppContext, mediaId: string): Promise<void> {
+    const kind = await findUnconvertedKind(context.db, mediaId);
+    try {
+        if (kind) await withTemporaryDirectory((directory) => convertOriginal(context, mediaId, kind, directory));
+    } catch (error) {
+        if (!(error instanceof ApiError) || error.status >= 500) throw error;
+        context.logger.warn({ mediaId, failureCode: error.code }, 'Conversion failed');
+        await recordOutcome(context.db, mediaId, { status: 'failed', failureCode: error.code });
     }
     await deleteUnreferencedFiles(context, mediaId);
 }

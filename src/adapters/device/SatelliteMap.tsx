@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import MapView, { type Camera, Circle, type LatLng, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -7,6 +8,8 @@ import { getZoomForSpan, MAX_ZOOM, MIN_ZOOM } from '../../utils/mapProjection';
 import type { MapCamera, MapShapes, MapSurfaceProps } from '../types';
 
 const CAMERA_ANIMATION_MS = 250;
+// On iOS, `image` is wrapped in a view that the map redraws on every frame. Android has no `icon`.
+const BITMAP_PROP = Platform.OS === 'ios' ? 'icon' : 'image';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toLatLng({ lat, lng }: Position): LatLng {
@@ -19,6 +22,14 @@ function toPosition({ latitude, longitude }: LatLng): Position {
 
 function toNativeCamera({ center, zoom }: MapCamera): Camera {
     return { center: toLatLng(center), zoom, heading: 0, pitch: 0 };
+}
+
+/**
+ * On Android, a child inserted before others overwrites their entry in the map's list (`safeAddFeature` in MapView.java),
+ * and a later removal then hits the wrong shape. This key remounts all shapes in order whenever the set changes.
+ */
+function getShapesKey({ circles, lines, markers }: MapShapes): string {
+    return [...circles, ...lines, ...markers].map(({ id }) => id).join();
 }
 
 function Shapes({ circles, lines, markers }: MapShapes): ReactElement {
@@ -41,7 +52,7 @@ function Shapes({ circles, lines, markers }: MapShapes): ReactElement {
                 <Marker
                     key={id}
                     coordinate={toLatLng(position)}
-                    image={image}
+                    {...{ [BITMAP_PROP]: image }}
                     anchor={CENTER_ANCHOR}
                     tappable={false}
                     zIndex={lines.length + index + 1}
@@ -91,17 +102,16 @@ export function SatelliteMap({
             showsMyLocationButton={false}
             onMapReady={() => setIsReady(true)}
             onMapLoaded={onLoad}
-            onPress={({ nativeEvent }) => {
-                // A press on a marker carries the marker's coordinate, not the finger's.
-                if (nativeEvent.action !== 'marker-press') onPress?.(toPosition(nativeEvent.coordinate));
-            }}
+            onPress={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.coordinate))}
+            // Android ignores `tappable`, so a tap on a ring label arrives here, with the label's coordinate.
+            onMarkerPress={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.coordinate))}
             onRegionChangeComplete={(region) => {
                 // The region is empty until the native view has been laid out.
                 if (region.longitudeDelta <= 0) return;
                 onCameraChange?.({ center: toPosition(region), zoom: getZoomForSpan(region.longitudeDelta, size.width) });
             }}
         >
-            <Shapes {...shapes} />
+            <Shapes key={getShapesKey(shapes)} {...shapes} />
         </MapView>
     );
 }

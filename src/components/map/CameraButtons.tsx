@@ -7,7 +7,8 @@ import { clampZoom, MAX_ZOOM, MIN_ZOOM, type Viewport } from '../../utils/mapPro
 import type { Position } from '../../domain';
 import { IconButton } from '../common';
 
-const MIN_HEIGHT_FOR_COLUMN = 236;
+// Below this height a column would reach the control in the top right corner.
+const MIN_HEIGHT_FOR_COLUMN = 220;
 
 interface CameraButtonsProps {
     viewport: Viewport;
@@ -41,6 +42,6 @@ export function CameraButtons({ viewport: { camera, size }, zoomTarget, onMove, 
 
 const styles = StyleSheet.create({
     // The bottom margin leaves Google's copyright line uncovered.
-    buttons: { position: 'absolute', right: spacing.md, bottom: spacing.xl, gap: spacing.sm, pointerEvents: 'box-none' },
+    buttons: { position: 'absolute', right: spacing.md, bottom: 20, gap: spacing.xs, pointerEvents: 'box-none' },
     row: { flexDirection: 'row' },
 });

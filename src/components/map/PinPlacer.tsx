@@ -99,8 +99,8 @@ export function PinPlacer({ ballpark, rankPreview, nextLabel, onNext, onAddField
                 <MapFrame style={styles.container} testID="pin-map">
                     {(size) => (
                         <PinMap
-                            // A late suggestion restarts the map around the suggested plate.
-                            key={state.suggestedPlate ? 'suggested' : 'initial'}
+                            // The camera is fitted again for a late suggestion and for a resized window.
+                            key={`${!!state.suggestedPlate}:${size.width}`}
                             ref={mapRef}
                             size={size}
                             state={state}

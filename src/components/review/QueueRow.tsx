@@ -17,7 +17,9 @@ export function QueueRow({ item, onPress }: { item: ReviewItem; onPress: () => v
     return (
         <Card label={label} onPress={onPress} style={styles.row}>
             <View style={styles.text}>
-                <Text variant="bodyStrong" numberOfLines={2}>{displayName}</Text>
+                <Text variant="bodyStrong" numberOfLines={2}>
+                    {displayName}
+                </Text>
                 <Text variant="caption" color="textMuted">{`${division} · ${waitingTime}`}</Text>
             </View>
             {flags.length > 0 && (

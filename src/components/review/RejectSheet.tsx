@@ -54,11 +54,7 @@ export function RejectSheet({ visible, onClose, onReject }: RejectSheetProps): R
             <ChoiceCards label="Reason" hideLabel options={OPTIONS} value={presetText} onChange={setPresetText} />
             <TextField
                 label="Note to the family"
-                hint={
-                    presetText
-                        ? `Follows: “${presetText}”`
-                        : 'They will read this and can fix and resubmit.'
-                }
+                hint={presetText ? `Follows: “${presetText}”` : 'They will read this and can fix and resubmit.'}
                 value={note}
                 onChangeText={setNote}
                 maxLength={MAX_NOTE_INPUT_LENGTH}

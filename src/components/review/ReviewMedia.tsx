@@ -41,8 +41,15 @@ export function ReviewMedia({ media, removedIds = [], onToggle }: ReviewMediaPro
                                 />
                             </View>
                             {onToggle && (isRemoved || canRemove) && (
-                                <Touchable label={`${isRemoved ? 'Keep' : 'Remove'} ${name}`} onPress={() => onToggle(item.id)} style={styles.toggle}>
-<View style={styles.toggleDisc}><Icon name={isRemoved ? 'undo' : 'close'} size={18} color="onHeader" /></View></Touchable>
+                                <Touchable
+                                    label={`${isRemoved ? 'Keep' : 'Remove'} ${name}`}
+                                    onPress={() => onToggle(item.id)}
+                                    style={styles.toggle}
+                                >
+                                    <View style={styles.toggleDisc}>
+                                        <Icon name={isRemoved ? 'undo' : 'close'} size={18} color="onHeader" />
+                                    </View>
+                                </Touchable>
                             )}
                         </View>
                     );
@@ -76,7 +83,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     cell: { flex: 1, maxWidth: '50%' },
     thumbnail: { height: THUMBNAIL_HEIGHT },
     removed: { opacity: REMOVED_OPACITY },
-    toggle: { position: 'absolute', top: 0, right: 0, width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, alignItems: 'flex-end', padding: spacing.xs },
+    toggle: {
+        position: 'absolute',
+        top: 0,
+        right: 0,
+        width: MIN_TOUCH_TARGET,
+        height: MIN_TOUCH_TARGET,
+        alignItems: 'flex-end',
+        padding: spacing.xs,
+    },
     toggleDisc: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.overlay },
     preloader: { position: 'absolute', width: '50%', height: THUMBNAIL_HEIGHT, opacity: 0, pointerEvents: 'none' },
 }));

@@ -13,23 +13,28 @@ jest.mock('react-native-maps', () => {
             return <View testID="map" {...this.props} />;
         }
     }
-    return { __esModule: true, default: MapView, PROVIDER_GOOGLE: 'google' };
+    return { __esModule: true, default: MapView, Marker: 'Marker', PROVIDER_GOOGLE: 'google' };
 });
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => false }));
 
 const COORDINATE = { latitude: 30, longitude: -93 };
+const PLATE = { id: 'plate', position: { lat: 30, lng: -93 }, image: 1, size: 56 };
 
-function renderMap() {
-    const handlers = { onPress: jest.fn(), onCameraChange: jest.fn() };
-    render(
+function createMap(markers, handlers = {}) {
+    return (
         <SatelliteMap
             size={{ width: 256, height: 400 }}
             targetCamera={{ center: { lat: 30, lng: -93 }, zoom: 18 }}
-            shapes={{ markers: [], lines: [], circles: [] }}
+            shapes={{ markers, lines: [], circles: [] }}
             isInteractive
             {...handlers}
         />
     );
+}
+
+function renderMap() {
+    const handlers = { onPress: jest.fn(), onCameraChange: jest.fn() };
+    render(createMap([], handlers));
     return { ...handlers, map: screen.getByTestId('map') };
 }
 
@@ -67,8 +72,22 @@ test('reports the position of a tap', () => {
     expect(onPress).toHaveBeenCalledWith({ lat: 30, lng: -93 });
 });
 
-test('ignores a tap on a marker', () => {
+test('reports a tap that a marker intercepts', () => {
     const { map, onPress } = renderMap();
-    fireEvent.press(map, { nativeEvent: { action: 'marker-press', coordinate: COORDINATE } });
-    expect(onPress).not.toHaveBeenCalled();
+    fireEvent(map, 'markerPress', { nativeEvent: { coordinate: COORDINATE } });
+    expect(onPress).toHaveBeenCalledWith({ lat: 30, lng: -93 });
+});
+
+test('keeps a moved marker mounted', () => {
+    render(createMap([PLATE]));
+    const marker = screen.UNSAFE_getByType('Marker');
+    screen.rerender(createMap([{ ...PLATE, position: { lat: 31, lng: -93 } }]));
+    expect(screen.UNSAFE_getByType('Marker') === marker).toBe(true);
+});
+
+test('never inserts a shape before a mounted one', () => {
+    render(createMap([PLATE]));
+    const marker = screen.UNSAFE_getByType('Marker');
+    screen.rerender(createMap([{ ...PLATE, id: 'label' }, PLATE]));
+    expect(screen.UNSAFE_getAllByType('Marker').includes(marker)).toBe(false);
 });

@@ -65,6 +65,7 @@ export function PinMap({ ref, size, state, ballpark, dispatch, onMove, onLoad }:
                 size={size}
                 state={state}
                 ballpark={ballpark}
+                camera={camera}
                 targetCamera={targetCamera}
                 onCameraChange={recordCamera}
                 onPress={(position) => onMove(activePin, position)}
@@ -118,7 +119,7 @@ export function PinMap({ ref, size, state, ballpark, dispatch, onMove, onLoad }:
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    editButtons: { position: 'absolute', top: spacing.md, left: spacing.md, gap: spacing.sm, pointerEvents: 'box-none' },
+    editButtons: { position: 'absolute', top: spacing.md, left: spacing.md, gap: spacing.xs, pointerEvents: 'box-none' },
     surfaceButton: {
         position: 'absolute',
         top: spacing.md,

@@ -54,7 +54,7 @@ export function PinReadout({ state, rankPreview }: { state: PinState; rankPrevie
                 {isInRange ? (
                     caption
                 ) : (
-                    <Caption color="danger">{`Out of range. It must be ${MIN_DISTANCE_FT} to ${MAX_DISTANCE_FT} ft.`}</Caption>
+                    <Caption color="danger">{`Out of range.\nIt must be ${MIN_DISTANCE_FT} to ${MAX_DISTANCE_FT} ft.`}</Caption>
                 )}
             </View>
         </View>

@@ -1,0 +1,39 @@
+import { configureDevice } from '../support/device';
+import { expect } from '../support/fixtures';
+import { openPinStep, placePins, tapMap } from '../support/pins';
+import { scene } from './scene';
+
+scene('pins-grid', async ({ page, api, openSignedIn, capture }) => {
+    await openPinStep({ page, api, openSignedIn });
+    await capture('pins-empty');
+
+    await tapMap(page, 0, 120);
+    await capture('pins-plate');
+
+    await page.getByRole('button', { name: 'Confirm home plate' }).click();
+    await tapMap(page, 48, -163);
+    await capture('pins-measured');
+
+    await page.getByRole('button', { name: 'Switch to grid' }).click();
+});
+
+scene('pins-plate-too-far', async ({ page, api, openSignedIn, capture }) => {
+    await openPinStep({ page, api, openSignedIn }, 'Cedar Ridge Ballfields');
+    await expect(page.getByText('Is this home plate?')).toBeVisible();
+    await capture('pins-suggested-plate');
+
+    await placePins(page, 160);
+    await capture('pins-out-of-range');
+
+    await page.getByRole('button', { name: 'Reset pins' }).click();
+    await page.getByRole('button', { name: 'Zoom out' }).click();
+    await page.getByRole('button', { name: 'Zoom out' }).click();
+    await tapMap(page, -150, -60);
+    await expect(page.getByRole('button', { name: 'Add this field' })).toBeVisible();
+});
+
+scene('pins-imagery-unavailable', async ({ page, api, openSignedIn }) => {
+    await configureDevice(page, { isImageryUnavailable: true });
+    await openPinStep({ page, api, openSignedIn });
+    await expect(page.getByText('The map is slow to load.')).toBeVisible();
+});

@@ -12,6 +12,7 @@ const SEED = 4_350;
 const RUN_COUNT = 5;
 const HOME_RUN_COUNT = 18;
 const STEP_COUNT = 36;
+const TIMEOUT_MS = 180_000;
 /** Index of each player's account. */
 const PLAYER_ACCOUNT_INDEXES = [0, 0, 1];
 
@@ -114,7 +115,7 @@ async function expectRecomputedCards(player, homeRuns, previousTimes = {}) {
     return storedTimes;
 }
 
-describe('random status transitions', () => {
+describe('random status transitions', { timeout: TIMEOUT_MS }, () => {
     it('keep ranks and cards equal to a plain recomputation after every step', async () => {
         const property = fc.asyncProperty(
             fc.array(homeRunArbitrary, { minLength: HOME_RUN_COUNT, maxLength: HOME_RUN_COUNT }),

@@ -1,10 +1,17 @@
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../database/database.ts';
 import { CARD_DEFINITIONS } from '../domain/index.ts';
 import type { CardProgress, CardReveal } from '../schemas/profiles.schemas.ts';
 import { lockAccount } from './locks.service.ts';
-import { getCardProgress, getQualifyingCardIds, selectStats, STATS_COLUMNS, type PlayerStats } from './playerStats.service.ts';
+import {
+    getCardProgress,
+    getQualifyingCardIds,
+    selectStats,
+    STATS_COLUMNS,
+    type PlayerStats,
+    type PlayerStatsRow,
+} from './playerStats.service.ts';
 
 interface CardKey {
     playerId: string;
@@ -17,8 +24,7 @@ function selectCardKeys(keys: CardKey[]): RawBuilder<CardKey> {
     return sql`SELECT * FROM unnest(${playerIds}::uuid[], ${cardIds}::text[])`;
 }
 
-async function getQualifyingCardKeys(transaction: DatabaseTransaction, homeRunFilter: Expression<SqlBool>): Promise<CardKey[]> {
-    const { rows } = await selectStats(homeRunFilter).execute(transaction);
+function getQualifyingCardKeys(rows: PlayerStatsRow[]): CardKey[] {
     return rows.flatMap((stats) => getQualifyingCardIds(stats).map((cardId) => ({ playerId: stats.playerId, cardId })));
 }
 
@@ -26,23 +32,24 @@ async function getQualifyingCardKeys(transaction: DatabaseTransaction, homeRunFi
  * Public home runs earn a card. Hidden ones also count toward keeping it, so only a deletion revokes it.
  * The caller holds the lock of the players' account.
  */
-export async function refreshCards(transaction: DatabaseTransaction, playerIds: string[]): Promise<void> {
+export async function refreshCards(
+    transaction: DatabaseTransaction,
+    playerIds: string[],
+    publicStats: PlayerStatsRow[]
+): Promise<void> {
     const hasPlayerId = sql<SqlBool>`player_id = ANY(${playerIds})`;
-    const earnedKeys = await getQualifyingCardKeys(transaction, sql`${hasPlayerId} AND is_public`);
-    const keptKeys = await getQualifyingCardKeys(
-        transaction,
-        sql`${hasPlayerId} AND approved_at IS NOT NULL AND deleted_at IS NULL`
-    );
+    const isRetained = sql<SqlBool>`${hasPlayerId} AND approved_at IS NOT NULL AND deleted_at IS NULL`;
+    const { rows: retainedStats } = await selectStats(isRetained).execute(transaction);
 
     await transaction
         .deleteFrom('earnedCards')
         .where(hasPlayerId)
-        .where(sql<SqlBool>`(player_id, card_id) NOT IN (${selectCardKeys(keptKeys)})`)
+        .where(sql<SqlBool>`(player_id, card_id) NOT IN (${selectCardKeys(getQualifyingCardKeys(retainedStats))})`)
         .execute();
     await transaction
         .insertInto('earnedCards')
         .columns(['playerId', 'cardId'])
-        .expression(selectCardKeys(earnedKeys))
+        .expression(selectCardKeys(getQualifyingCardKeys(publicStats)))
         .onConflict((conflict) => conflict.doNothing())
         .execute();
 }

@@ -10,7 +10,9 @@ export interface PlayerStats {
     longestFt: number;
 }
 
-export interface PlayerTotals {
+export type PlayerStatsRow = PlayerStats & { playerId: string };
+
+interface PlayerTotals {
     homeRunCount: number;
     longestFt: number;
     cardCount: number;
@@ -35,7 +37,7 @@ export function getQualifyingCardIds(stats: PlayerStats): string[] {
 }
 
 /** Aggregates the home runs that match `filter` into one row per player, with the columns of player_stats. */
-export function selectStats(filter: Expression<SqlBool>): RawBuilder<PlayerStats & { playerId: string }> {
+export function selectStats(filter: Expression<SqlBool>): RawBuilder<PlayerStatsRow> {
     return sql`
         SELECT player_id,
             count(*)::integer AS home_run_count,
@@ -49,14 +51,15 @@ export function selectStats(filter: Expression<SqlBool>): RawBuilder<PlayerStats
         GROUP BY player_id`;
 }
 
-/** Recomputes player_stats. The caller holds the lock of the players' account. */
-export async function refreshPlayerStats(transaction: DatabaseTransaction, playerIds: string[]): Promise<void> {
+/** Recomputes player_stats and returns the new rows. The caller holds the lock of the players' account. */
+export async function refreshPlayerStats(transaction: DatabaseTransaction, playerIds: string[]): Promise<PlayerStatsRow[]> {
     const hasPlayerId = sql<SqlBool>`player_id = ANY(${playerIds})`;
     await transaction.deleteFrom('playerStats').where(hasPlayerId).execute();
-    await transaction
+    return transaction
         .insertInto('playerStats')
         .columns(['playerId', ...STATS_COLUMNS, 'latestGameDivision'])
         .expression(selectStats(sql`${hasPlayerId} AND is_public`))
+        .returningAll()
         .execute();
 }
 

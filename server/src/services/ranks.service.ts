@@ -4,7 +4,6 @@
  */
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
-import type { Database } from '../database/database.ts';
 import { MIN_COUNT_FOR_PERCENTILE } from '../domain/index.ts';
 import type { LeaderboardQuery } from '../schemas/leaderboards.schemas.ts';
 import { NATIONAL_REGION } from './leaderboardCounts.service.ts';
@@ -63,14 +62,4 @@ export function selectNationalCount(): RawBuilder<number> {
 /** "Top N%", rounded up so that it never overstates. Null for a leaderboard below MIN_COUNT_FOR_PERCENTILE. */
 export function getTopPercent(rank: number, homeRunCount: number): number | null {
     return homeRunCount < MIN_COUNT_FOR_PERCENTILE ? null : Math.ceil((100 * rank) / homeRunCount);
-}
-
-/** The national rank that each home run would take if it alone were approved now, by id. */
-export async function getProspectiveRanks(db: Database, homeRunIds: string[]): Promise<Map<string, number>> {
-    const rows = await db
-        .selectFrom('homeRuns')
-        .select(['id', selectRank('national').as('rank')])
-        .where('id', '=', sql<string>`ANY(${homeRunIds})`)
-        .execute();
-    return new Map(rows.map((row) => [row.id, row.rank]));
 }

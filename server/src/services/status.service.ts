@@ -38,19 +38,15 @@ async function updateHomeRuns(
 
     const playerIds = [...new Set(rows.filter((row) => row.approvedAt !== null).map((row) => row.playerId))];
     if (playerIds.length > 0) {
-        await refreshPlayerStats(transaction, playerIds);
-        await refreshCards(transaction, playerIds);
+        const publicStats = await refreshPlayerStats(transaction, playerIds);
+        await refreshCards(transaction, playerIds, publicStats);
     }
 
     // Count rows are shared between accounts, so they are locked last. A transition fills at most one of these lists.
     const publishedIds = rows.filter((row) => row.isPublic && !row.wasPublic).map((row) => row.id);
     const unpublishedIds = rows.filter((row) => row.wasPublic && !row.isPublic).map((row) => row.id);
-    if (publishedIds.length > 0) {
-        await adjustCounts(transaction, sql`id = ANY(${publishedIds})`, 1);
-    }
-    if (unpublishedIds.length > 0) {
-        await adjustCounts(transaction, sql`id = ANY(${unpublishedIds})`, -1);
-    }
+    if (publishedIds.length > 0) await adjustCounts(transaction, sql`id = ANY(${publishedIds})`, 1);
+    if (unpublishedIds.length > 0) await adjustCounts(transaction, sql`id = ANY(${unpublishedIds})`, -1);
 }
 
 async function lockHomeRunInStatus(

@@ -185,6 +185,29 @@ describe('the purge of an account', () => {
     }
 });
 
+describe('the ballpark of a purged account', () => {
+    async function isBallparkStoredAfterPurge() {
+        await deleteOwner();
+        await server.runJobs();
+        return (await server.request().get(`/ballparks/${content.ballpark.id}`)).ok;
+    }
+
+    test('is deleted when a user added it and no home run remains there', async () => {
+        await server.db.updateTable('ballparks').set({ sourceId: null }).execute();
+        expect(await isBallparkStoredAfterPurge()).toBe(false);
+    });
+
+    test('stays when another account has a home run there', async () => {
+        await createPendingHomeRun(server, otherContent.player, content.ballpark);
+        expect(await isBallparkStoredAfterPurge()).toBe(true);
+    });
+
+    test('stays when it was imported', async () => {
+        await server.db.updateTable('ballparks').set({ sourceId: 'way/1' }).where('id', '=', content.ballpark.id).execute();
+        expect(await isBallparkStoredAfterPurge()).toBe(true);
+    });
+});
+
 describe('the purge of one item', () => {
     beforeEach(async () => {
         await sendReports(server, content.targets.media, 1);

@@ -5,7 +5,7 @@
 import { sql } from 'kysely';
 
 import type { AppContext } from '../context.ts';
-import type { Database } from '../database/database.ts';
+import type { Database, DatabaseTransaction } from '../database/database.ts';
 import { deleteMediaFiles } from './mediaFiles.service.ts';
 import { deleteRateLimits } from './rateLimits.service.ts';
 
@@ -59,6 +59,24 @@ async function purgeMedia({ db, storage }: AppContext): Promise<unknown[]> {
     return errors;
 }
 
+/** A field that a user added can be a family's home, so it is deleted with the last account that has a home run there. */
+async function deleteHomeRunRows(transaction: DatabaseTransaction, ids: string[]): Promise<void> {
+    const rows = await transaction
+        .deleteFrom('homeRuns')
+        .using('accounts')
+        .whereRef('accounts.id', '=', 'homeRuns.accountId')
+        .where('homeRuns.id', 'in', ids)
+        .returning(['ballparkId', 'accounts.deletedAt as accountDeletedAt'])
+        .execute();
+    const ballparkIds = rows.filter((row) => row.accountDeletedAt !== null).map((row) => row.ballparkId);
+    await transaction
+        .deleteFrom('ballparks')
+        .where('id', '=', sql<string>`ANY(${ballparkIds})`)
+        .where('sourceId', 'is', null)
+        .where(({ not, exists, selectFrom }) => not(exists(selectFrom('homeRuns').whereRef('ballparkId', '=', 'ballparks.id'))))
+        .execute();
+}
+
 async function purgeHomeRuns(db: Database): Promise<void> {
     const batchQuery = db
         .selectFrom('homeRuns')
@@ -69,7 +87,7 @@ async function purgeHomeRuns(db: Database): Promise<void> {
     for (let rows = await batchQuery.execute(); rows.length > 0; rows = await batchQuery.execute()) {
         const ids = rows.map(({ id }) => id);
         await removeJobs(db, ids);
-        await db.deleteFrom('homeRuns').where('id', 'in', ids).execute();
+        await db.transaction().execute((transaction) => deleteHomeRunRows(transaction, ids));
     }
 }
 

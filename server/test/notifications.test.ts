@@ -102,6 +102,14 @@ describe('registering a device', () => {
         expect(await listDevices(server.db, nextAccount.id)).toHaveLength(1);
     });
 
+    test('a token that no push service issues is refused', async () => {
+        await server
+            .request(account)
+            .post('/devices')
+            .send({ token: '球'.repeat(1000), platform: 'ios' })
+            .expect(400);
+    });
+
     test('signing out removes the token', async () => {
         await server.request(account).delete('/auth/session').expect(204);
         expect(await server.db.selectFrom('devices').selectAll().execute()).toEqual([]);

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
-import { createTextSchema } from './common.schemas.ts';
 import type { Operations } from './operation.ts';
 
 const deviceInputSchema = z
     .object({
-        token: createTextSchema(1000).meta({ description: 'The APNs or FCM token' }),
+        token: z
+            .string()
+            .regex(/^[!-~]{1,1000}$/)
+            .meta({ description: 'The APNs or FCM token' }),
         platform: z.enum(['ios', 'android']),
     })
     .meta({ id: 'DeviceInput' });

@@ -16,8 +16,13 @@ interface RemovalRequestInput {
 async function findLinkedContent(db: Database, link: string): Promise<{ playerId?: string; homeRunId?: string } | undefined> {
     const id = LINKED_ID_PATTERN.exec(link)?.[1];
     if (id === undefined) return undefined;
-    const homeRun = await db.selectFrom('homeRuns').select(['playerId', 'id as homeRunId']).where('id', '=', id).executeTakeFirst();
-    return homeRun ?? db.selectFrom('players').select('id as playerId').where('id', '=', id).executeTakeFirst();
+    const homeRunQuery = db
+        .selectFrom('homeRuns')
+        .select(['playerId', 'id as homeRunId'])
+        .where('id', '=', id)
+        .where('deletedAt', 'is', null);
+    const playerQuery = db.selectFrom('players').select('id as playerId').where('id', '=', id).where('deletedAt', 'is', null);
+    return (await homeRunQuery.executeTakeFirst()) ?? playerQuery.executeTakeFirst();
 }
 
 /** Queues the request ahead of all reports. It hides nothing, because anyone can send one. */

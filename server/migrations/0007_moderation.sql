@@ -62,7 +62,7 @@ CREATE INDEX blocks_player_index ON blocks (player_id);
 
 CREATE TYPE decision_subject AS ENUM ('homeRun', 'media', 'player', 'removalRequest', 'nameChange', 'account');
 CREATE TYPE decision_action AS ENUM (
-    'approve', 'reject', 'remove', 'hide', 'dismiss', 'suspend', 'unsuspend', 'grantReviewer', 'revokeReviewer'
+    'approve', 'reject', 'remove', 'hide', 'dismiss', 'restore', 'suspend', 'unsuspend', 'grantReviewer', 'revokeReviewer'
 );
 
 -- Holds no text, and the purge clears each reference, so an entry about deleted content identifies no one.

@@ -3,8 +3,8 @@ import { promisify } from 'node:util';
 
 import { expect, test } from 'vitest';
 
-import { createAccount } from './support/factories.ts';
-import { listDecisions } from './support/moderation.ts';
+import { createAccount, createReviewer } from './support/factories.ts';
+import { createPublicContent, isPublic, listDecisions, resolveCase, sendReports } from './support/moderation.ts';
 import { useTestServer } from './support/testServer.ts';
 
 const PHONE = '+15125550142';
@@ -38,6 +38,14 @@ test('unsuspend lifts the suspension and logs it', async () => {
     expect(await listDecisions(server)).toMatchObject([{ action: 'unsuspend', accountId: account.id }]);
 });
 
+test('restore makes a home run that a reviewer hid public again', async () => {
+    const { targets, homeRun } = await createPublicContent(server);
+    await sendReports(server, targets.homeRun, 1);
+    await resolveCase(server, await createReviewer(server), targets.homeRun, 'hide');
+    await runCommand('restore', homeRun.id);
+    expect(await isPublic(server, targets.homeRun)).toBe(true);
+});
+
 test('list prints only reviewers', async () => {
     await createAccount(server);
     await createAccount(server, { phone: PHONE, isReviewer: true });
@@ -47,6 +55,7 @@ test('list prints only reviewers', async () => {
 test.each([
     [['grant', PHONE], `No account has phone ${PHONE}`],
     [['grant', '555'], 'phone "555" is not a valid phone number'],
+    [['restore', 'abc'], 'ID "abc" is not a home run'],
     [['promote', PHONE], 'Usage:'],
 ])('%j fails with its cause', async (commandArguments, expectedMessage) => {
     await expect(runCommand(...commandArguments)).rejects.toMatchObject({

@@ -57,6 +57,13 @@ describe('suspending an account', () => {
     });
 });
 
+test('a rejection can suspend an account without any report', async () => {
+    const decision = { revision: 1, reason: 'Not baseball', suspendAccount: true };
+    await server.request(reviewer).post(`/review/homeruns/${pendingHomeRun.id}/reject`).send(decision).expect(204);
+    await server.request(content.owner).get('/account').expect(401);
+    expect(await isPublic(server, content.targets.player)).toBe(false);
+});
+
 describe('lifting a suspension', () => {
     async function suspendAndLift() {
         await suspendOwner();

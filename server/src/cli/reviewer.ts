@@ -5,6 +5,8 @@ import { createDatabase, createPool, type Database } from '../database/database.
 import { migrateDatabase } from '../database/migrate.ts';
 import { ApiError } from '../errors.ts';
 import { runMain } from '../lifecycle.ts';
+import { idSchema } from '../schemas/common.schemas.ts';
+import { reverseHideDecision } from '../services/reportDecisions.service.ts';
 import { listReviewerPhones, setReviewerRole } from '../services/reviewerRole.service.ts';
 import { liftSuspension } from '../services/suspensions.service.ts';
 import { parsePhone } from '../utils/phone.ts';
@@ -14,36 +16,54 @@ const USAGE = `Usage: npm run reviewer --prefix server -- COMMAND
   grant PHONE      Give the account the reviewer role
   revoke PHONE     Remove the reviewer role
   unsuspend PHONE  Lift a suspension and restore the account's players
+  restore ID       Reverse a reviewer's Hide of a home run, media item or player
   list             Print the phone number of each reviewer`;
 
-/** Each returns the text that follows the phone number in the output. */
-const ACCOUNT_COMMANDS = new Map<string, (db: Database, accountId: string) => Promise<string>>([
-    ['grant', async (db, id) => ((await setReviewerRole(db, id, true)) ? 'is now a reviewer' : 'is already a reviewer')],
-    ['revoke', async (db, id) => ((await setReviewerRole(db, id, false)) ? 'is no longer a reviewer' : 'is not a reviewer')],
-    ['unsuspend', async (db, id) => ((await liftSuspension(db, id)) ? 'is no longer suspended' : 'is not suspended')],
-]);
+/** Returns the text to print. */
+type Command = (db: Database, argument: string) => Promise<string>;
 
-async function runCommand(db: Database, commandName: string, phoneInput: string): Promise<string> {
-    const runAccountCommand = ACCOUNT_COMMANDS.get(commandName);
-    if (!runAccountCommand) return (await listReviewerPhones(db)).join('\n') || 'No account has the reviewer role';
-
-    const phone = parsePhone(phoneInput).number;
-    const account = await db.selectFrom('accounts').select('id').where('phone', '=', phone).executeTakeFirst();
-    if (!account) throw new StartupError(`No account has phone ${phone}. Sign in to the app with it first.`);
-    return `${phone} ${await runAccountCommand(db, account.id)}`;
+/** `changeAccount` returns whether it changed anything, which selects the first or the second of `results`. */
+function createAccountCommand(
+    changeAccount: (db: Database, accountId: string) => Promise<boolean>,
+    results: [string, string]
+): Command {
+    return async (db, phoneInput) => {
+        const phone = parsePhone(phoneInput).number;
+        const account = await db.selectFrom('accounts').select('id').where('phone', '=', phone).executeTakeFirst();
+        if (!account) throw new StartupError(`No account has phone ${phone}. Sign in to the app with it first.`);
+        return `${phone} ${(await changeAccount(db, account.id)) ? results[0] : results[1]}`;
+    };
 }
+
+async function restoreContent(db: Database, idInput: string): Promise<string> {
+    const { data: id } = idSchema.safeParse(idInput);
+    if (!id || !(await reverseHideDecision(db, id, new Date()))) {
+        throw new StartupError(`ID "${idInput}" is not a home run, media item or player that a reviewer hid`);
+    }
+    return `The decision to hide ${id} is reversed`;
+}
+
+const COMMANDS = new Map<string, Command>([
+    ['grant', createAccountCommand((db, id) => setReviewerRole(db, id, true), ['is now a reviewer', 'is already a reviewer'])],
+    ['revoke', createAccountCommand((db, id) => setReviewerRole(db, id, false), ['is no longer a reviewer', 'is not a reviewer'])],
+    ['unsuspend', createAccountCommand(liftSuspension, ['is no longer suspended', 'is not suspended'])],
+    ['restore', restoreContent],
+    ['list', async (db) => (await listReviewerPhones(db)).join('\n') || 'No account has the reviewer role'],
+]);
 
 await runMain(async () => {
     // An unquoted number such as 202 555 0101 arrives as several arguments.
-    const [commandName = '', ...phoneParts] = process.argv.slice(2);
-    const isValidUsage = phoneParts.length > 0 ? ACCOUNT_COMMANDS.has(commandName) : commandName === 'list';
-    if (!isValidUsage) throw new StartupError(USAGE);
+    const [commandName = '', ...argumentParts] = process.argv.slice(2);
+    const runCommand = COMMANDS.get(commandName);
+    const expectsArgument = commandName !== 'list';
+    const hasArgument = argumentParts.length > 0;
+    if (!runCommand || hasArgument !== expectsArgument) throw new StartupError(USAGE);
 
     const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, loadEnvironment({ DATABASE_URL: LOCAL_DATABASE_URL }));
     await migrateDatabase(DATABASE_URL);
     const db = createDatabase(createPool(DATABASE_URL, createLogger('warn')));
     try {
-        console.log(await runCommand(db, commandName, phoneParts.join(' ')));
+        console.log(await runCommand(db, argumentParts.join(' ')));
     } catch (error) {
         throw error instanceof ApiError ? new StartupError(error.message) : error;
     } finally {

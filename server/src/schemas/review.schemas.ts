@@ -118,7 +118,10 @@ export const reviewOperations = {
         tags: ['submissions'],
         access: 'reviewer',
         params: idParamsSchema,
-        body: decisionSchema.extend({ reason: createTextSchema(MAX_NOTE_LENGTH) }),
+        body: decisionSchema.extend({
+            reason: createTextSchema(MAX_NOTE_LENGTH),
+            suspendAccount: z.boolean().optional().meta({ description: 'Also suspend the account that submitted it' }),
+        }),
     },
     listNameChanges: {
         method: 'get',

@@ -1,7 +1,7 @@
 import { type Selectable, sql } from 'kysely';
 
 import type { AppContext } from '../context.ts';
-import type { DatabaseTransaction } from '../database/database.ts';
+import type { Database, DatabaseTransaction } from '../database/database.ts';
 import type { CaseTargetType, HideCause, ReportCases } from '../database/schema.generated.ts';
 import { ApiError } from '../errors.ts';
 import { assertCurrentRevision, assertNotOwner, type Decision, logDecision } from './decisions.service.ts';
@@ -107,5 +107,24 @@ export function resolveReportCase(
         });
         if (action === 'dismiss') await dismissCase(transaction, reportCase, context.getTime());
         else await upholdCase(transaction, reportCase, action, context.getTime());
+    });
+}
+
+/** Reverses a reviewer's Hide. Returns false when no reviewer hid a home run, media item or player with `targetId`. */
+export function reverseHideDecision(db: Database, targetId: string, now: Date): Promise<boolean> {
+    return db.transaction().execute(async (transaction) => {
+        const caseKey = await transaction
+            .selectFrom('reportCases')
+            .select(['targetType', 'targetId'])
+            .where('targetId', '=', targetId)
+            .executeTakeFirst();
+        if (!caseKey) return false;
+        const { targetType, hiddenBy, accountId, playerId, homeRunId, mediaId } = await lockCase(transaction, caseKey);
+        if (targetType === 'removalRequest' || hiddenBy !== 'reviewer') return false;
+
+        await logDecision(transaction, { subject: targetType, action: 'restore', accountId, playerId, homeRunId, mediaId });
+        await closeCase(transaction, targetId, null, now);
+        await restoreTarget(transaction, { targetType, targetId });
+        return true;
     });
 }

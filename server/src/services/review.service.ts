@@ -9,9 +9,9 @@ import { assertCurrentRevision, assertNotOwner, type Decision, logDecision } fro
 import { lockHomeRun } from './locks.service.ts';
 import { enqueuePush } from './notifications.service.ts';
 import { approveHomeRun, rejectHomeRun } from './status.service.ts';
-import { isAccountSuspended } from './suspensions.service.ts';
+import { isAccountSuspended, suspendAccount } from './suspensions.service.ts';
 
-type LogFields = Omit<Insertable<ReviewDecisions>, 'action'>;
+type LogFields = Omit<Insertable<ReviewDecisions>, 'action'> & { accountId: string };
 
 /** Locks the home run, checks that `decision` applies to it, and returns the fields of its log entry. */
 async function lockPendingHomeRun(transaction: DatabaseTransaction, homeRunId: string, decision: Decision): Promise<LogFields> {
@@ -61,11 +61,21 @@ export function approveSubmission(
     });
 }
 
-export function rejectSubmission(context: AppContext, homeRunId: string, decision: Decision & { reason: string }): Promise<void> {
+/** Only public content can be reported, so `suspendAccount` is how a reviewer stops an account whose abuse was never approved. */
+export function rejectSubmission(
+    context: AppContext,
+    homeRunId: string,
+    decision: Decision & { reason: string; suspendAccount?: boolean }
+): Promise<void> {
     return context.db.transaction().execute(async (transaction) => {
         const logFields = await lockPendingHomeRun(transaction, homeRunId, decision);
         await logDecision(transaction, { ...logFields, action: 'reject' });
-        await enqueuePush(transaction, { homeRunId, event: 'rejected' });
         await rejectHomeRun(transaction, homeRunId, decision.reason);
+        if (decision.suspendAccount) {
+            await logDecision(transaction, { ...logFields, action: 'suspend' });
+            await suspendAccount(transaction, logFields.accountId, context.getTime());
+        } else {
+            await enqueuePush(transaction, { homeRunId, event: 'rejected' });
+        }
     });
 }

@@ -700,6 +700,8 @@ export type RejectHomeRunApiArg = {
     /** The revision that the reviewer saw */
     revision: number;
     reason: string;
+    /** Also suspend the account that submitted it */
+    suspendAccount?: boolean;
   };
 };
 export type ListNameChangesApiResponse = /** status 200 Success */ {
@@ -796,6 +798,7 @@ export type ErrorCode =
   | "witness_link_expired"
   | "witness_is_owner"
   | "own_content"
+  | "block_limit_reached"
   | "invalid_status_transition"
   | "stale_revision";
 export type Problem = {

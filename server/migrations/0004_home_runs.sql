@@ -45,7 +45,8 @@ CREATE UNIQUE INDEX home_runs_idempotency_index ON home_runs (account_id, idempo
 CREATE INDEX home_runs_account_index ON home_runs (account_id, submitted_at, id);
 CREATE INDEX home_runs_player_index ON home_runs (player_id, date, submitted_at, id);
 CREATE INDEX home_runs_ballpark_index ON home_runs (ballpark_id, (-distance_ft), date, submitted_at, id);
-CREATE INDEX home_runs_pending_index ON home_runs (submitted_at, id) WHERE status = 'pending' AND deleted_at IS NULL;
+CREATE INDEX home_runs_pending_index ON home_runs (submitted_at, id) INCLUDE (account_id)
+    WHERE status = 'pending' AND deleted_at IS NULL;
 CREATE INDEX home_runs_deleted_index ON home_runs (deleted_at) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE witness_requests (

@@ -57,8 +57,10 @@ async function getOwnPlayer(context: AppContext, accountId: string, playerId: st
 }
 
 async function lockOwnPlayer(transaction: DatabaseTransaction, accountId: string, playerId: string): Promise<PlayerRow> {
-    const player = await lockPlayer(transaction, playerId);
-    if (player?.accountId !== accountId) throw createNotFoundError(playerId);
+    // Ownership is checked first, so that a public player id cannot be used to hold another account's lock.
+    const ownPlayer = await selectOwnPlayers(transaction, accountId).where('id', '=', playerId).executeTakeFirst();
+    const player = ownPlayer && (await lockPlayer(transaction, playerId));
+    if (!player) throw createNotFoundError(playerId);
     return player;
 }
 

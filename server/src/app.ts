@@ -13,7 +13,7 @@ const MAX_JSON_BODY_SIZE = '32kb';
 /** `entryRouter` lets an entry point run its own middleware and routes before the API. */
 export function createApp(context: AppContext, entryRouter?: Router): Express {
     const app = express();
-    app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+    app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT ?? 0);
     app.use(createRequestLogger(context.logger));
     app.use(helmet());
     app.use((_request, response, next) => {

@@ -7,6 +7,7 @@ const ENVIRONMENT = {
     DATABASE_URL: 'postgres://localhost/bigfly',
     PUBLIC_URL: 'https://bigfly.test/',
     HMAC_SECRET: 'test-secret-test-secret-test-secret',
+    TRUSTED_PROXY_COUNT: '1',
     SMS_GATEWAY_URL: 'https://sms.test/send',
     SMS_GATEWAY_TOKEN: 'token',
     PUSH_GATEWAY_URL: 'https://push.test/api/push',
@@ -18,6 +19,10 @@ function parseConfig(overrides = {}) {
 
 test.each(Object.keys(ENVIRONMENT))('production refuses to start without %s', (name) => {
     expect(() => parseConfig({ [name]: '' })).toThrow(name);
+});
+
+test('a gateway URL with credentials is refused', () => {
+    expect(() => parseConfig({ PUSH_GATEWAY_URL: 'https://user:secret@push.test/api/push' })).toThrow('PUSH_GATEWAY_URL');
 });
 
 test('a bucket requires its credentials', () => {

@@ -27,7 +27,8 @@ export const configSchema = databaseEnvironmentSchema
         PORT: z.coerce.number().int().min(0).max(65535).default(3000),
         PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
         HMAC_SECRET: z.string().min(32),
-        TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+        TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
+        CONVERSION_CONCURRENCY: z.coerce.number().int().min(1).default(1),
         RUN_WORKER: z.stringbool().default(true),
         LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
         SMS_ALLOWED_REGIONS: listSchema.pipe(z.array(z.string().regex(/^[A-Z]{2}$/))).default(['US']),
@@ -53,11 +54,19 @@ export const configSchema = databaseEnvironmentSchema
         `S3_BUCKET requires ${S3_REQUIRED_VARIABLES.join(', ')}`
     );
 
-export const productionConfigSchema = configSchema.safeExtend({
-    SMS_GATEWAY_URL: httpUrlSchema,
-    SMS_GATEWAY_TOKEN: z.string(),
-    PUSH_GATEWAY_URL: httpUrlSchema,
-});
+// `fetch` rejects a URL with credentials, in an error that quotes them.
+const gatewayUrlSchema = httpUrlSchema.refine(
+    (url) => !/^https?:\/\/[^/]*@/i.test(url),
+    'must not contain a user name or password'
+);
+
+export const productionConfigSchema = configSchema
+    .safeExtend({ SMS_GATEWAY_URL: gatewayUrlSchema, SMS_GATEWAY_TOKEN: z.string(), PUSH_GATEWAY_URL: gatewayUrlSchema })
+    // The server speaks only HTTP. Behind an undeclared proxy, every user would share the rate limits of one address.
+    .refine(
+        (config) => config.TRUSTED_PROXY_COUNT !== undefined || !config.PUBLIC_URL.startsWith('https:'),
+        'An https PUBLIC_URL requires TRUSTED_PROXY_COUNT, the number of proxies in front of this server'
+    );
 
 export type Config = z.infer<typeof configSchema>;
 

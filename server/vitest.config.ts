@@ -1,5 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
+const SAMPLE_DATA_TESTS = ['test/integration/sampleMedia.test.ts', 'test/integration/nationalBallparks.test.ts'];
+
 export default defineConfig({
     test: {
         env: { TZ: 'UTC' },
@@ -13,6 +15,7 @@ export default defineConfig({
                 test: {
                     name: 'integration',
                     include: ['test/integration/**/*.test.ts'],
+                    exclude: process.env.SAMPLE_DATA_DIRECTORY ? [] : SAMPLE_DATA_TESTS,
                     testTimeout: 180_000,
                     fileParallelism: false,
                 },

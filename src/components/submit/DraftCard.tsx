@@ -4,17 +4,17 @@ import { StyleSheet } from 'react-native';
 
 import { getRevisedHomeRunId } from '../../state/drafts/draftCreation';
 import { submitDraft } from '../../state/drafts/draftEditing';
-import { discardDraft } from '../../state/drafts/draftPersistence';
 import { type DraftStatus, getDraftDistanceFt, getDraftStatus, isSubmitted } from '../../state/drafts/draftRules';
 import type { Draft } from '../../state/drafts/draftSchema';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectIsOnline } from '../../state/network/networkSlice';
 import { selectPlayers } from '../../state/players/playersSlice';
 import type { Tone } from '../../styles';
-import { Button, type IconName, StatusPill, Text, useConfirm } from '../common';
+import { Button, type IconName, StatusPill, Text } from '../common';
 import { formatOccasion, getDraftErrorText, STEP_ACTIONS } from './draftText';
 import { DraftThumbnail } from './DraftThumbnail';
 import { SUBMISSION_THUMBNAIL_SIZE, SubmissionFrame, SubmissionRow } from './SubmissionFrame';
+import { useDraftDiscard } from './useDraftDiscard';
 
 const PILLS: Record<DraftStatus, { label: string; tone: Tone; icon?: IconName }> = {
     editing: { label: 'Draft', tone: 'neutral', icon: 'pencil-outline' },
@@ -35,7 +35,7 @@ function getMessage(draft: Draft, status: DraftStatus): string {
 
 export function DraftCard({ draft, showsPlayer }: { draft: Draft; showsPlayer: boolean }): ReactElement {
     const dispatch = useAppDispatch();
-    const confirm = useConfirm();
+    const confirmDiscard = useDraftDiscard(draft);
     const status = getDraftStatus(draft, useAppSelector(selectIsOnline));
     const player = useAppSelector(selectPlayers)?.find(({ id }) => id === draft.playerId);
     const distanceFt = getDraftDistanceFt(draft);
@@ -44,19 +44,6 @@ export function DraftCard({ draft, showsPlayer }: { draft: Draft; showsPlayer: b
 
     function openDraft(): void {
         router.push(isSubmitted(draft) ? `/submitted/${draft.id}` : `/drafts/${draft.id}`);
-    }
-
-    async function confirmDiscard(): Promise<void> {
-        const isConfirmed = await confirm({
-            title: 'Discard this draft?',
-            message: getRevisedHomeRunId(draft)
-                ? 'Your changes will be lost. The home run you sent earlier stays as it is.'
-                : 'Its pins will be lost, along with any photos or video you took in Big Fly.',
-            confirmLabel: 'Discard',
-            cancelLabel: 'Keep draft',
-            destructive: true,
-        });
-        if (isConfirmed) await dispatch(discardDraft(draft.id));
     }
 
     function renderAction(): ReactElement | null {

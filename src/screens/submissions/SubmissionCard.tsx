@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button, StatusPill, Text, useConfirm, useToast } from '../../components/common';
+import { Button, StatusPill, Text } from '../../components/common';
 import { MediaThumbnail } from '../../components/media/MediaThumbnail';
 import { formatOccasion } from '../../components/submit/draftText';
 import { DraftThumbnail } from '../../components/submit/DraftThumbnail';
 import { StatusLine, type StatusLineProps } from '../../components/submit/StatusLine';
 import { SUBMISSION_THUMBNAIL_SIZE, SubmissionFrame, SubmissionRow } from '../../components/submit/SubmissionFrame';
 import { useShareHomeRun } from '../../hooks/useShareHomeRun';
-import { type Submission, useDeleteHomeRunMutation } from '../../state/api';
+import type { Submission } from '../../state/api';
 import { startRevisionDraft } from '../../state/drafts/draftCreation';
 import { selectDraftContext } from '../../state/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { createThemedStyles, radius, spacing, type Tone } from '../../styles';
-import { getErrorText } from '../../utils/errorText';
 import { canCheckIn, canTextWitness } from './submissionRules';
+import { useHomeRunDeletion } from './useHomeRunDeletion';
 
 export type SubmissionOverlay = 'witness' | 'checkIn' | 'media';
 
@@ -103,26 +103,11 @@ function SubmissionState({
 
 export function SubmissionCard({ submission, showsPlayer, onOpenOverlay }: SubmissionCardProps): ReactElement {
     const styles = useStyles();
-    const confirm = useConfirm();
-    const showToast = useToast();
-    const [deleteHomeRun] = useDeleteHomeRunMutation();
+    const confirmDeletion = useHomeRunDeletion(submission);
     const { id, status, distanceFt, verified, media } = submission;
     const subtitle = [showsPlayer && submission.displayName, formatOccasion(submission)].filter(Boolean).join(' · ');
     const description = `${distanceFt} feet, ${subtitle}`;
     const isVerified = verified && status === 'approved';
-
-    async function confirmDeletion(): Promise<void> {
-        const isPublished = status === 'approved' || status === 'hidden';
-        const isConfirmed = await confirm({
-            title: 'Delete this home run?',
-            message: `The ${distanceFt} ft home run and its photos or video will be gone for good${isPublished ? ', with its rank and any cards that depend on it' : ''}.`,
-            confirmLabel: 'Delete',
-            destructive: true,
-        });
-        if (!isConfirmed) return;
-        const { error } = await deleteHomeRun({ id });
-        showToast(error ? getErrorText(error) : 'Home run deleted.', { tone: error ? 'danger' : 'success' });
-    }
 
     return (
         <SubmissionFrame

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
 import { BackHeader } from '../../components/common';
@@ -39,6 +39,8 @@ export function DraftScreen(): ReactElement {
 
     return (
         <DraftsGate header={<BackHeader title="Submit" />}>
+            {/* A swipe would leave all seven steps, and iOS 26 starts one from anywhere on the map. */}
+            <Stack.Screen options={{ gestureEnabled: false }} />
             {draft && !isSubmitted(draft) ? <DraftSteps key={id} draft={draft} /> : <Redirect href={`/submitted/${id}`} />}
         </DraftsGate>
     );

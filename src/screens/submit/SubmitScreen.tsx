@@ -36,7 +36,7 @@ function Introduction(): ReactElement {
     return (
         <DistanceHero distanceFt={ILLUSTRATED_DISTANCE_FT}>
             <Text role="heading" variant="display" color="accent" uppercase>
-                How far did it go?
+                {'How far\ndid it go?'}
             </Text>
             <Text variant="bodySmall" color="onHeader">
                 Drop two pins on a satellite map, add a photo or video, and see where it ranks.

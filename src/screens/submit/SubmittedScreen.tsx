@@ -1,4 +1,4 @@
-import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 
 import { BackHeader } from '../../components/common';
@@ -8,6 +8,12 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { AcceptedView } from './AcceptedView';
 import { DraftsGate } from './DraftsGate';
 import { QueuedView } from './QueuedView';
+
+/** For a draft that was discarded, or sent before a restart. Unlike `Redirect`, it reuses a My Submissions screen below. */
+function SubmissionsRedirect(): null {
+    useFocusEffect(useCallback(() => router.dismissTo('/submissions'), []));
+    return null;
+}
 
 /** Follows a draft from Submit until the server accepts it. A refusal returns to the step at fault. */
 export function SubmittedScreen(): ReactElement {
@@ -20,7 +26,7 @@ export function SubmittedScreen(): ReactElement {
 
     function renderContent(): ReactElement {
         if (receipt) return <AcceptedView receipt={receipt} />;
-        if (!draft) return <Redirect href="/submissions" />;
+        if (!draft) return <SubmissionsRedirect />;
         return isSubmitted(draft) ? <QueuedView draft={draft} /> : <Redirect href={`/drafts/${id}`} />;
     }
 

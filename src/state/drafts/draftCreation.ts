@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
-
 import type { Ballpark, Submission } from '../api';
 import type { AppThunk } from '../store';
 import { discardDraft, saveDraft } from './draftPersistence';
+import { getLatestDate } from './draftRules';
 import type { Draft, DraftBallpark } from './draftSchema';
 import { selectDrafts, selectDraftsAccountId, selectDraftsById } from './draftsSlice';
 
@@ -25,7 +24,7 @@ export function startDraft(prefill: Partial<Draft> = {}): AppThunk<string> {
             editedAt: null,
             step: 'player',
             playerId: null,
-            date: dayjs().format('YYYY-MM-DD'),
+            date: getLatestDate(null),
             gameType: 'game',
             ballpark: null,
             plate: null,
@@ -54,6 +53,14 @@ export function startFollowUpDraft({ playerId, date, gameType, ballpark, plate, 
 /** The id of the stored home run that `draft` edits or replaces. */
 export function getRevisedHomeRunId(draft: Draft): string | null {
     return draft.homeRunId ?? draft.replacesHomeRunId;
+}
+
+/** For a deleted home run, whose edits can no longer be sent. */
+export function discardRevisionDrafts(homeRunId: string): AppThunk<void> {
+    return (dispatch, getState) => {
+        const revisions = selectDrafts(getState()).filter((draft) => getRevisedHomeRunId(draft) === homeRunId);
+        revisions.forEach(({ id }) => void dispatch(discardDraft(id)));
+    };
 }
 
 /** Returns the draft that edits a pending home run or replaces a rejected one, creating it when there is none. */

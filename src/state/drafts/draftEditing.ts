@@ -3,9 +3,9 @@ import { selectIsOnline } from '../network/networkSlice';
 import type { AppThunk } from '../store';
 import { saveRecentBallpark } from './draftContext';
 import { getRevisedHomeRunId } from './draftCreation';
-import { retryUploads } from './draftMedia';
+import { isUnansweredUpload, restartUpload, retryUploads } from './draftMedia';
 import { updateDraft } from './draftPersistence';
-import { findValidFix, getCheckInTarget, getValidCheckIn, isSubmitted } from './draftRules';
+import { findValidFix, getCheckInTarget, getLatestDate, getValidCheckIn, isSubmitted } from './draftRules';
 import type { Draft, DraftBallpark, DraftStep } from './draftSchema';
 import { attendedDraftChanged, selectDraftContext, selectDrafts } from './draftsSlice';
 
@@ -38,8 +38,12 @@ export function goToStep(draftId: string, step: DraftStep): AppThunk<Promise<boo
 export function chooseBallpark(draft: Draft, ballpark: DraftBallpark): AppThunk<Promise<boolean>> {
     return (dispatch) => {
         const keepsPins = draft.plate !== null && getDistanceM(draft.plate, ballpark) <= MAX_PLATE_TO_BALLPARK_M;
+        const pins = keepsPins ? {} : { plate: null, landing: null };
+        // Today on the phone can be tomorrow at a ballpark further west.
+        const latestDate = getLatestDate(ballpark);
+        const date = draft.date > latestDate ? latestDate : draft.date;
         void dispatch(saveRecentBallpark(ballpark));
-        return dispatch(editDraft(draft.id, { ballpark, step: 'pins', ...(keepsPins ? {} : { plate: null, landing: null }) }));
+        return dispatch(editDraft(draft.id, { ballpark, date, step: 'pins', ...pins }));
     };
 }
 
@@ -57,9 +61,12 @@ export function reopenDraft(draftId: string, step: DraftStep): AppThunk<Promise<
     return updateDraft(draftId, () => ({ step, send: { status: 'editing' } }));
 }
 
+/** Retries what failed in the submitted drafts for a reason that a new connection may remove. */
 export function requeueFailedDrafts(): AppThunk<void> {
     return (dispatch, getState) => {
-        const failedDrafts = selectDrafts(getState()).filter(({ send }) => send.status === 'failed');
-        failedDrafts.forEach(({ id }) => void dispatch(updateDraft(id, () => ({ send: { status: 'queued' } }))));
+        for (const { id, send, media } of selectDrafts(getState()).filter(isSubmitted)) {
+            media.filter(isUnansweredUpload).forEach((item) => void dispatch(restartUpload(id, item)));
+            if (send.status === 'failed') void dispatch(updateDraft(id, () => ({ send: { status: 'queued' } })));
+        }
     };
 }

@@ -103,6 +103,10 @@ export function restartUpload(draftId: string, { id }: DraftMedia): AppThunk<Pro
     };
 }
 
+export function isUnansweredUpload({ upload }: DraftMedia): boolean {
+    return upload.status === 'failed' && (upload.code === 'network_error' || upload.code === 'timeout');
+}
+
 export function retryUploads(draftId: string): AppThunk<Promise<void>> {
     return async (dispatch, getState) => {
         const failedItems = selectDraft(getState(), draftId)?.media.filter(({ upload }) => upload.status === 'failed') ?? [];

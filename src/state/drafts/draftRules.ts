@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import type { LocationFix } from '../../adapters';
 import {
     type CheckInFailure,
@@ -10,7 +12,7 @@ import {
     MAX_PLATE_TO_BALLPARK_M,
     type Position,
 } from '../../domain';
-import type { Draft, DraftStep } from './draftSchema';
+import type { Draft, DraftBallpark, DraftStep } from './draftSchema';
 
 /** What a check-in is judged against. */
 export interface CheckInTarget {
@@ -44,8 +46,13 @@ export function isToday({ date, timeZone }: CheckInTarget): boolean {
     return date === getLocalDate(new Date(), timeZone);
 }
 
+/** Today at `ballpark`, or on the phone until one is chosen. */
+export function getLatestDate(ballpark: DraftBallpark | null): string {
+    return ballpark ? getLocalDate(new Date(), ballpark.timeZone) : dayjs().format('YYYY-MM-DD');
+}
+
 export function isDateInFuture({ date, ballpark }: Draft): boolean {
-    return ballpark !== null && date > getLocalDate(new Date(), ballpark.timeZone);
+    return date > getLatestDate(ballpark);
 }
 
 export function hasFailedUpload({ media }: Pick<Draft, 'media'>): boolean {
@@ -99,7 +106,7 @@ export interface EditEffects {
     dropsCheckIn: boolean;
 }
 
-/** What saving an edit of a pending home run will cost. A new valid check-in replaces the stored one. */
+/** What the changes to a stored home run will cost once sent. A new valid check-in replaces the stored one. */
 export function getEditEffects(draft: Draft): EditEffects {
     const { original, plate, landing } = draft;
     if (!original || !plate || !landing) return { voidsWitness: false, dropsCheckIn: false };
@@ -116,13 +123,13 @@ export function getEditEffects(draft: Draft): EditEffects {
     };
 }
 
-/** Whether the home run will be stored with a check-in: a new one, or that of the pending home run under edit. */
+/** Whether the home run will be stored with a check-in: a new one, or that of the home run that the draft revises. */
 export function hasCheckIn(draft: Draft): boolean {
     const hasStoredCheckIn = typeof draft.original?.checkInDistanceM === 'number' && !getEditEffects(draft).dropsCheckIn;
     return hasStoredCheckIn || getValidCheckIn(draft) !== null;
 }
 
-/** Whether the pending home run under edit keeps the witness that it has. */
+/** Whether the home run that the draft revises keeps the witness that it has. */
 export function keepsWitness(draft: Draft): boolean {
     return draft.original?.hasWitness === true && !getEditEffects(draft).voidsWitness;
 }

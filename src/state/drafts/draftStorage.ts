@@ -45,6 +45,10 @@ export function writeDraftContext(storage: Storage, accountId: string, context: 
     return getContextDocument(accountId).write(storage, context);
 }
 
+export function eraseDraftContext(storage: Storage, accountId: string): Promise<void> {
+    return getContextDocument(accountId).remove(storage);
+}
+
 /** The record goes first: an interruption then leaves an unused file, never a draft without its media. */
 export async function eraseDraft({ storage, fileStore }: Adapters, draft: Draft): Promise<void> {
     await storage.removeItem(getDraftKey(draft));

@@ -1,32 +1,44 @@
 import type { Adapters } from '../../adapters';
 import { selectIsOnline } from '../network/networkSlice';
 import { selectAccount } from '../session/accountSlice';
+import { selectHasSessionExpired } from '../session/sessionSlice';
 import type { AppStore, RootState } from '../store';
 import { requeueFailedDrafts } from './draftEditing';
 import { restorePendingPick } from './draftMedia';
-import { loadDrafts } from './draftPersistence';
+import { loadDrafts, trackWrite } from './draftPersistence';
 import { attendedDraftChanged } from './draftsSlice';
+import { eraseDraftContext } from './draftStorage';
 import { startQueue } from './queue/startQueue';
 
-/** Calls `listener` with the current value, and again whenever it changes. */
-function watchState<Value>(store: AppStore, selectValue: (state: RootState) => Value, listener: (value: Value) => void): void {
-    let previousValue = selectValue(store.getState());
+/** Calls `listener` with the current value, and again with the previous one whenever it changes. */
+function watchState<Value>(
+    store: AppStore,
+    selectValue: (state: RootState) => Value,
+    listener: (value: Value, previousValue?: Value) => void
+): void {
+    let currentValue = selectValue(store.getState());
     store.subscribe(() => {
-        const value = selectValue(store.getState());
-        if (value === previousValue) return;
-        previousValue = value;
-        listener(value);
+        const previousValue = currentValue;
+        currentValue = selectValue(store.getState());
+        if (currentValue !== previousValue) listener(currentValue, previousValue);
     });
-    listener(previousValue);
+    listener(currentValue);
 }
 
 /** Loads the drafts of whichever account is signed in, and uploads and sends them, for the life of the app. */
-export function startDraftSync(store: AppStore, { system }: Adapters): void {
-    async function restoreDrafts(accountId: string | undefined): Promise<void> {
-        if (!accountId) return;
+export function startDraftSync(store: AppStore, { storage, system }: Adapters): void {
+    async function restoreDrafts(accountId: string): Promise<void> {
         await store.dispatch(loadDrafts(accountId));
         store.dispatch(requeueFailedDrafts());
         await store.dispatch(restorePendingPick());
+    }
+
+    // The context holds positions and other people's numbers, so it does not stay behind a deliberate sign-out.
+    function switchAccount(accountId: string | undefined, previousAccountId?: string): void {
+        if (previousAccountId && !selectHasSessionExpired(store.getState())) {
+            void store.dispatch(trackWrite(eraseDraftContext(storage, previousAccountId)));
+        }
+        if (accountId) void restoreDrafts(accountId);
     }
 
     function resumeInBackground(): void {
@@ -35,11 +47,7 @@ export function startDraftSync(store: AppStore, { system }: Adapters): void {
     }
 
     startQueue(store);
-    watchState(
-        store,
-        (state) => selectAccount(state)?.id,
-        (accountId) => void restoreDrafts(accountId)
-    );
+    watchState(store, (state) => selectAccount(state)?.id, switchAccount);
     watchState(store, selectIsOnline, resumeInBackground);
     system.subscribeToForeground(resumeInBackground);
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../../components/common';
+import { Button, IconText } from '../../../components/common';
 import { FixProblemBanner } from '../../../components/submit/FixProblemBanner';
 import { InfoCard } from '../../../components/submit/InfoCard';
-import { StatusLine } from '../../../components/submit/StatusLine';
 import { useFieldFix } from '../../../components/submit/useFieldFix';
 import { VerifiedSteps } from '../../../components/submit/VerifiedSteps';
 import { editDraft } from '../../../state/drafts/draftEditing';
@@ -71,10 +70,9 @@ export function CheckInStep({ draft, flow }: StepProps): ReactElement {
         <StepScreen draft={draft} flow={flow} title="Check in" actions={actions}>
             <VerifiedSteps hasCheckIn={isCheckedIn} hasWitness={draft.witnessPhone !== '' || keepsWitness(draft)} />
             {renderState()}
-            <StatusLine
-                icon="shield-check-outline"
-                text="Big Fly keeps the time and your distance from home plate, never your position."
-            />
+            <IconText icon="shield-check-outline">
+                Big Fly keeps the time and your distance from home plate, never your position.
+            </IconText>
         </StepScreen>
     );
 }

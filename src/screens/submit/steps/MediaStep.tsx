@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useAdapters } from '../../../adapters';
-import { Banner, Button, Text, useConfirm } from '../../../components/common';
+import { Banner, Button, IconText, Text, useConfirm } from '../../../components/common';
 import { getDraftErrorText } from '../../../components/submit/draftText';
 import { MediaSources } from '../../../components/submit/MediaSources';
-import { StatusLine } from '../../../components/submit/StatusLine';
 import { UploadList } from '../../../components/submit/UploadList';
 import { MAX_PHOTO_COUNT, MAX_VIDEO_DURATION_S } from '../../../domain';
 import { getPickOptions, removeMedia, restartUpload } from '../../../state/drafts/draftMedia';
@@ -74,7 +73,7 @@ export function MediaStep({ draft, flow }: StepProps): ReactElement {
                     onSelect={(source) => pickMedia(source, pickOptions)}
                 />
             )}
-            <StatusLine icon="shield-check-outline" text="We remove location data, and nothing is public until it's reviewed." />
+            <IconText icon="shield-check-outline">We remove location data, and nothing is public until it is reviewed.</IconText>
         </StepScreen>
     );
 }

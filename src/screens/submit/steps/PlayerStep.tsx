@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -7,7 +6,7 @@ import { DateField } from '../../../components/submit/DateField';
 import { GAME_TYPES, getDivision, getSeasonYear } from '../../../domain';
 import { usePlayers } from '../../../hooks/usePlayers';
 import { editDraft } from '../../../state/drafts/draftEditing';
-import { isDateInFuture } from '../../../state/drafts/draftRules';
+import { getLatestDate, isDateInFuture } from '../../../state/drafts/draftRules';
 import { useAppDispatch } from '../../../state/hooks';
 import { radius } from '../../../styles';
 import { getErrorCodeText } from '../../../utils/errorText';
@@ -58,7 +57,7 @@ export function PlayerStep({ draft, flow }: StepProps): ReactElement {
             </QueryView>
             <DateField
                 value={draft.date}
-                maxDate={dayjs().format('YYYY-MM-DD')}
+                maxDate={getLatestDate(draft.ballpark)}
                 error={dateError}
                 onChange={(date) => dispatch(editDraft(draft.id, { date }))}
             />

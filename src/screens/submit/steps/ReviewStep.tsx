@@ -126,7 +126,10 @@ export function ReviewStep({ draft, flow }: StepProps): ReactElement {
     }
 
     const action = incompleteStep ? (
-        <Button label={`First, ${STEP_ACTIONS[incompleteStep]}`} onPress={() => flow.reviseStep(incompleteStep)} />
+        <Button
+            label={`First, ${incompleteStep === 'witness' ? "fix the witness's number" : STEP_ACTIONS[incompleteStep]}`}
+            onPress={() => flow.reviseStep(incompleteStep)}
+        />
     ) : (
         <Button label={draft.homeRunId ? 'Save changes' : 'Submit for review'} onPress={submit} />
     );

@@ -125,3 +125,18 @@ test('reports a failed write and keeps the change in memory', async () => {
     expect(selectHasStorageError(app.store.getState())).toBe(true);
     expect(app.getDraft(draftId)?.gameType).toBe('practice');
 });
+
+test.each([
+    ['signedOut', 0],
+    ['expired', 1],
+] as const)('a session that ended as %s leaves %i recent ballparks and the draft', async (reason, expectedCount) => {
+    const app = await launchApp();
+    const draftId = await app.createDraft();
+    await app.dispatch(saveRecentBallpark(BALLPARK));
+
+    app.dispatch(sessionEnded({ reason }));
+    await app.signIn('account-1');
+
+    expect(selectDraftContext(app.store.getState()).recentBallparks).toHaveLength(expectedCount);
+    expect(app.getDraft(draftId)).toBeDefined();
+});

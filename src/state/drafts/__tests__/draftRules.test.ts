@@ -91,3 +91,12 @@ test('a queued draft ignores edits', async () => {
 
     expect(app.getDraft(draftId)).toMatchObject({ gameType: 'game', send: { status: 'queued' } });
 });
+
+test('choosing a ballpark where the date is still in the future moves it to today there', async () => {
+    const app = await launchApp();
+    const draftId = await app.createDraft();
+
+    await app.dispatch(chooseBallpark(buildDraft({ id: draftId, date: '2026-06-09' }), BALLPARK));
+
+    expect(app.getDraft(draftId)?.date).toBe('2026-06-08');
+});

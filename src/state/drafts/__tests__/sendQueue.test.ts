@@ -186,3 +186,16 @@ test('any sequence of unanswered attempts and edits ends with one home run that 
     });
     await fc.assert(property, { seed: 1, numRuns: 40 });
 });
+
+test('a submitted draft whose upload got no response is sent on the next foreground', async () => {
+    const app = await launchApp({ isOnline: false });
+    await submit(app, await app.createDraft());
+    app.server.injectFaults('POST /media', 'network', 'network', 'network', 'network');
+    await app.setOnline(true);
+    await advanceTime(60_000);
+    expect(app.server.getHomeRuns()).toEqual([]);
+
+    await app.enterForeground();
+
+    expect(app.server.getHomeRuns()).toHaveLength(1);
+});

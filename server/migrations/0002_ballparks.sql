@@ -16,7 +16,7 @@ RETURN to_tsvector('simple', regexp_replace(translate(unaccent('unaccent', sourc
 
 -- The name that the importer gives to a field that has none of its own.
 CREATE FUNCTION is_generated_name(name text) RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN name ~ '^Baseball field($| in | near )';
+RETURN name = 'Baseball field' OR name LIKE 'Baseball field in %' OR name LIKE 'Baseball field near %';
 
 -- Weight A marks the words of a real name. The state code stays upper case, so that no typed prefix matches it.
 CREATE FUNCTION build_search_vector(name text, other_text text, state state_code) RETURNS tsvector

@@ -62,7 +62,7 @@ function parseFeatures(text: string): Feature[] {
 }
 
 function getTag({ properties }: Feature, key: string): string {
-    return normalizeText(String(properties?.[key] ?? ''));
+    return normalizeText(String(properties?.[key] ?? '').replace(/\p{Cc}/gu, ' '));
 }
 
 /** The center of the bounding box, which is also what Overpass returns for `out center`. */

@@ -4,24 +4,19 @@ import type { Database } from '../database/database.ts';
 import { getDistanceM, type Position } from '../domain/index.ts';
 import type { BallparkQuery, BallparkResult } from '../schemas/ballparks.schemas.ts';
 import { BALLPARK_COLUMNS, type BallparkRow, isBallparkVisible, toBallpark } from './ballparks.service.ts';
-import {
-    addCorrections,
-    findRarestTerm,
-    formatTsQuery,
-    parseTerms,
-    removeGenericTerms,
-    type SearchTerm,
-} from './ballparkSearchTerms.service.ts';
+import { addCorrections, formatTsQuery, parseTerms, removeGenericTerms, type SearchTerm } from './ballparkSearchTerms.service.ts';
 
 const MAX_RESULT_COUNT = 20;
 /** A word that matches at most this many ballparks may be a typo that the data has too. */
 const MAX_TYPO_MATCH_COUNT = 3;
 /** A term with at most this many matches is looked up in the text index, and all of its rows are ranked. */
-const MAX_RARE_MATCH_COUNT = 2500;
+const MAX_RARE_MATCH_COUNT = 1600;
 /** A query of frequent terms is first tried on this many rows: the nearest ones, or an arbitrary sample. */
-const SAMPLE_ROW_COUNT = 1000;
+const SAMPLE_ROW_COUNT = 1500;
+const MAX_SAMPLE_MATCH_COUNT = 60;
 
-interface SearchScope {
+interface TextSearch {
+    typedTerms: SearchTerm[];
     db: Database;
     accountId: string | undefined;
     position: Position | undefined;
@@ -50,13 +45,15 @@ function getRelevanceOrder(terms: SearchTerm[]): RawBuilder<unknown> {
         is_generated_name(name), length(search_vector), length(name), name`;
 }
 
-async function rankCandidates(scope: SearchScope, terms: SearchTerm[], candidates: RawBuilder<unknown>): Promise<BallparkRow[]> {
+/** Rows that match without a correction come first. */
+async function rankCandidates(search: TextSearch, terms: SearchTerm[], candidates: RawBuilder<unknown>): Promise<BallparkRow[]> {
+    const { db, accountId, position, typedTerms } = search;
     const { rows } = await sql<BallparkRow>`
         SELECT id, name, city, state, lat, lng FROM (${candidates}) AS ballparks
-        WHERE ${matchesTerms(terms, 'prefix')} AND ${isBallparkVisible(scope.accountId)}
-        ORDER BY ${scope.position ? getDistanceOrder(scope.position) : getRelevanceOrder(terms)}, id
+        WHERE ${matchesTerms(terms, 'prefix')} AND ${isBallparkVisible(accountId)}
+        ORDER BY ${matchesTerms(typedTerms, 'prefix')} DESC, ${position ? getDistanceOrder(position) : getRelevanceOrder(terms)}, id
         LIMIT ${MAX_RESULT_COUNT}
-    `.execute(scope.db);
+    `.execute(db);
     return rows;
 }
 
@@ -65,34 +62,29 @@ function selectByIndex(terms: SearchTerm[]): RawBuilder<unknown> {
     return sql`SELECT * FROM ballparks WHERE ${matchesTerms(terms, 'prefix')} OFFSET 0`;
 }
 
-function selectSample(position: Position | undefined): RawBuilder<unknown> {
+function selectFromSample(terms: SearchTerm[], position: Position | undefined): RawBuilder<unknown> {
     // Ids are random, so the first ones are a uniform sample.
-    return sql`SELECT * FROM ballparks ORDER BY ${position ? getProjectedDistance(position) : sql`id`} LIMIT ${SAMPLE_ROW_COUNT}`;
+    const order = position ? getProjectedDistance(position) : sql`id`;
+    return sql`SELECT * FROM (SELECT * FROM ballparks ORDER BY ${order} LIMIT ${SAMPLE_ROW_COUNT}) AS sample
+        WHERE ${matchesTerms(terms, 'prefix')} LIMIT ${MAX_SAMPLE_MATCH_COUNT}`;
 }
 
-async function findMatches(scope: SearchScope, terms: SearchTerm[]): Promise<{ rows: BallparkRow[]; rarestMatchCount: number }> {
-    const rarest = await findRarestTerm(scope.db, terms);
-    if (!rarest) return { rows: [], rarestMatchCount: 0 };
-    const rarestMatchCount = rarest.matchCount;
-    if (rarestMatchCount <= MAX_RARE_MATCH_COUNT) {
-        return { rows: await rankCandidates(scope, terms, selectByIndex([rarest.term])), rarestMatchCount };
-    }
-    const sampledRows = await rankCandidates(scope, terms, selectSample(scope.position));
-    const rows = sampledRows.length === MAX_RESULT_COUNT ? sampledRows : await rankCandidates(scope, terms, selectByIndex(terms));
-    return { rows, rarestMatchCount };
+async function findMatches(search: TextSearch, terms: SearchTerm[]): Promise<BallparkRow[]> {
+    const [rarestTerm] = terms.toSorted((first, second) => first.matchCount - second.matchCount);
+    if (!rarestTerm) return [];
+    if (rarestTerm.matchCount <= MAX_RARE_MATCH_COUNT) return rankCandidates(search, terms, selectByIndex([rarestTerm]));
+    const sampledRows = await rankCandidates(search, terms, selectFromSample(terms, search.position));
+    return sampledRows.length === MAX_RESULT_COUNT ? sampledRows : rankCandidates(search, terms, selectByIndex(terms));
 }
 
-/** Matches as typed, then matches with one typo per word, and only without either, matches that ignore generic words. */
-async function findByText(scope: SearchScope, text: string): Promise<BallparkRow[]> {
-    const terms = await parseTerms(scope.db, text);
-    const exact = await findMatches(scope, terms);
-    if (exact.rows.length > 0 && exact.rarestMatchCount > MAX_TYPO_MATCH_COUNT) return exact.rows;
-
-    const correctedTerms = await addCorrections(scope.db, terms);
-    const corrected = await findMatches(scope, correctedTerms);
-    if (corrected.rows.length === 0) return (await findMatches(scope, removeGenericTerms(correctedTerms))).rows;
-    const additionalRows = corrected.rows.filter((row) => !exact.rows.some(({ id }) => id === row.id));
-    return [...exact.rows, ...additionalRows].slice(0, MAX_RESULT_COUNT);
+/** Corrects unknown words. Only while nothing matches, it then corrects every word, and finally drops the generic ones. */
+async function findByText(search: TextSearch): Promise<BallparkRow[]> {
+    const { db, typedTerms } = search;
+    const rows = await findMatches(search, await addCorrections(db, typedTerms, MAX_TYPO_MATCH_COUNT));
+    if (rows.length > 0) return rows;
+    const correctedTerms = await addCorrections(db, typedTerms, Infinity);
+    const correctedRows = await findMatches(search, correctedTerms);
+    return correctedRows.length > 0 ? correctedRows : findMatches(search, removeGenericTerms(correctedTerms));
 }
 
 export function findNearestBallparks(
@@ -123,5 +115,5 @@ export async function searchBallparks(
         const rows = await findNearestBallparks(db, position, { accountId, count: MAX_RESULT_COUNT });
         return rows.map(toResult).sort((first, second) => Number(first.distanceM) - Number(second.distanceM));
     }
-    return (await findByText({ db, accountId, position }, q ?? '')).map(toResult);
+    return (await findByText({ db, accountId, position, typedTerms: await parseTerms(db, q ?? '') })).map(toResult);
 }

@@ -6,6 +6,7 @@ import { STATE_CODES, STATE_NAMES } from '../domain/index.ts';
 const MAX_TERM_COUNT = 10;
 const MIN_CORRECTABLE_LENGTH = 4;
 const MAX_CORRECTABLE_LENGTH = 20;
+const LAST_CODE_POINT = '\u{10FFFF}';
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 const SYNONYM_GROUPS = [
@@ -24,37 +25,41 @@ const GENERIC_WORDS = new Set(
     )
 );
 
-const STATE_WORDS = STATE_CODES.map((code) => ({ code, words: STATE_NAMES[code].toLowerCase().split(' ') }));
+const STATE_WORDS = STATE_CODES.map((code) => ({ code, words: `${code} ${STATE_NAMES[code]}`.toLowerCase().split(' ') }));
 
 /** One word of a query. It matches any stored word that starts with `word` or equals one of `alternatives`. */
 export interface SearchTerm {
     word: string;
     alternatives: string[];
+    /** An estimate of the ballparks that it matches. A state or a synonym counts as infinitely many. */
+    matchCount: number;
 }
 
-function createTerm(word: string, previousWord: string | undefined): SearchTerm {
-    const synonyms = SYNONYM_GROUPS.find((group) => group.includes(word)) ?? [];
+function findStateCodes(matchesWord: (stateWord: string) => boolean): string[] {
+    return STATE_WORDS.filter(({ words }) => words.some(matchesWord)).map(({ code }) => code);
+}
+
+function createTerm(word: string, prefixCount: number, previousWord: string | undefined): SearchTerm {
+    const synonyms = SYNONYM_GROUPS.find((group) => group.includes(word))?.filter((synonym) => !synonym.startsWith(word)) ?? [];
+    const stateCodes = findStateCodes((stateWord) => stateWord.startsWith(word));
     // "O'Fallon" is stored as one word, and is also typed as "o fallon".
     const joinedWords = previousWord?.length === 1 ? [previousWord + word] : [];
-    const states = STATE_WORDS.filter(
-        ({ code, words }) => code.toLowerCase() === word || words.some((name) => name.startsWith(word))
-    );
     return {
         word,
-        alternatives: [
-            ...synonyms.filter((synonym) => !synonym.startsWith(word)),
-            ...joinedWords,
-            ...states.map(({ code }) => code),
-        ],
+        alternatives: [...synonyms, ...stateCodes, ...joinedWords],
+        matchCount: synonyms.length + stateCodes.length > 0 ? Infinity : prefixCount,
     };
 }
 
 /** One term per distinct word, in the order of their last occurrence. */
 export async function parseTerms(db: Database, text: string): Promise<SearchTerm[]> {
-    const { rows } = await sql<{ lexeme: string }>`
-        SELECT lexeme FROM unnest(split_search_words(${text})) ORDER BY positions[cardinality(positions)] LIMIT ${MAX_TERM_COUNT}
+    const { rows } = await sql<{ lexeme: string; prefixCount: number }>`
+        SELECT lexeme, (
+            SELECT coalesce(sum(ballpark_count), 0) FROM ballpark_words WHERE word >= lexeme AND word < lexeme || ${LAST_CODE_POINT}
+        ) AS prefix_count
+        FROM unnest(split_search_words(${text})) ORDER BY positions[cardinality(positions)] LIMIT ${MAX_TERM_COUNT}
     `.execute(db);
-    return rows.map(({ lexeme }, index) => createTerm(lexeme, rows[index - 1]?.lexeme));
+    return rows.map(({ lexeme, prefixCount }, index) => createTerm(lexeme, prefixCount, rows[index - 1]?.lexeme));
 }
 
 export function removeGenericTerms(terms: SearchTerm[]): SearchTerm[] {
@@ -76,39 +81,27 @@ function listSingleEdits(word: string): string[] {
     }).flat();
 }
 
-/** Adds to each term the stored words and the state names that are one typo away. */
-export async function addCorrections(db: Database, terms: SearchTerm[]): Promise<SearchTerm[]> {
-    const editsByTerm = terms.map(({ word }) => new Set(listSingleEdits(word)));
+/** Adds the stored words and state names that are one typo away, to each term with at most `maxMatchCount` matches. */
+export async function addCorrections(db: Database, terms: SearchTerm[], maxMatchCount: number): Promise<SearchTerm[]> {
+    const editsByTerm = terms.map(({ word, matchCount }) => new Set(matchCount <= maxMatchCount ? listSingleEdits(word) : []));
     const spellings = editsByTerm.flatMap((edits) => [...edits]).join(' ');
+    if (spellings === '') return terms;
     const knownWords = await db
         .selectFrom('ballparkWords')
-        .select('word')
+        .selectAll()
         // The subquery hides the list from the planner, which would estimate each of its elements.
         .where('word', '=', sql<string>`ANY((SELECT string_to_array(${spellings}, ' '))::text[])`)
         .execute();
-    return terms.map(({ word, alternatives }, index) => {
+    return terms.map(({ word, alternatives, matchCount }, index) => {
         const isEdit = (spelling: string): boolean => spelling !== word && editsByTerm[index]?.has(spelling) === true;
-        const states = STATE_WORDS.filter(({ words }) => words.some(isEdit)).map(({ code }) => code);
-        return { word, alternatives: [...alternatives, ...knownWords.map((row) => row.word).filter(isEdit), ...states] };
+        const corrections = knownWords.filter((row) => isEdit(row.word));
+        const stateCodes = findStateCodes(isEdit);
+        return {
+            word,
+            alternatives: [...alternatives, ...corrections.map((row) => row.word), ...stateCodes],
+            matchCount: stateCodes.length > 0 ? Infinity : corrections.reduce((sum, row) => sum + row.ballparkCount, matchCount),
+        };
     });
-}
-
-/** The term that matches the fewest ballparks, with an upper estimate of that number. */
-export async function findRarestTerm(
-    db: Database,
-    terms: SearchTerm[]
-): Promise<{ term: SearchTerm; matchCount: number } | undefined> {
-    const { rows } = await sql<{ word: string; matchCount: number }>`
-        SELECT term.word, (
-            (SELECT coalesce(sum(ballpark_count), 0) FROM ballpark_words WHERE word >= term.word AND word < term.word || chr(1114111))
-            + (SELECT coalesce(sum(ballpark_count), 0) FROM ballpark_words WHERE word = ANY(term.alternatives))
-        )::integer AS "matchCount"
-        FROM json_to_recordset(${JSON.stringify(terms)}) AS term(word text, alternatives text[])
-        ORDER BY 2 LIMIT 1
-    `.execute(db);
-    const [rarest] = rows;
-    const term = terms.find(({ word }) => word === rarest?.word);
-    return term && rarest && { term, matchCount: rarest.matchCount };
 }
 
 /** `split_search_words` removes quotes and backslashes, so a word needs no escaping inside a `tsquery` literal. */

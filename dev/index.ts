@@ -1,14 +1,11 @@
 import '@expo/metro-runtime';
+// Sets the size of the simulated screen, which some libraries read once, when they are imported.
+import './panel';
 
 import { registerApp } from '../src/root/registerApp';
 import { fakeAdapters } from './adapters';
 import { labelDropdownDialogs } from './labelDropdownDialogs';
-import { mountPanel } from './panel/mountPanel';
-import { apiUrl, isPanelHidden } from './settings';
+import { apiUrl } from './settings';
 
 registerApp(fakeAdapters, apiUrl);
 labelDropdownDialogs();
-
-if (!isPanelHidden) {
-    mountPanel(apiUrl);
-}

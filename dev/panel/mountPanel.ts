@@ -40,7 +40,9 @@ function reportBodyAsViewport(): void {
         width: { get: () => document.body.clientWidth },
         height: { get: () => document.body.clientHeight },
     });
-    new ResizeObserver(() => window.visualViewport?.dispatchEvent(new Event('resize'))).observe(document.body);
+    const reportResize = (): unknown => window.visualViewport?.dispatchEvent(new Event('resize'));
+    reportResize();
+    new ResizeObserver(reportResize).observe(document.body);
 }
 
 /** Shows the test logins and the texts of the fake SMS gateway beside the app. */

@@ -20,11 +20,11 @@ export const PANEL_CSS = `
     #dev-panel .logins strong { text-transform: capitalize; }
     #dev-panel .message { width: 100%; margin-top: 6px; padding: 4px 8px; text-align: left; }
 
-    @media (min-width: 780px) {
+    @media (min-width: 820px) {
         html { flex-direction: row; align-items: center; justify-content: center; gap: 40px; background: ${colors.avatar}; }
-        body { flex: none; width: 390px; height: min(844px, 100% - 32px); border-radius: 28px; overflow: hidden; }
+        body { flex: none; width: 390px; height: min(844px, 100% - 32px); clip-path: inset(0 round 28px); }
         html { overflow: hidden; }
-        #dev-panel { order: 0; display: block; width: 300px; padding: 8px 20px 20px; border-radius: 16px; }
+        #dev-panel { order: 0; display: block; width: 320px; padding: 8px 20px 20px; border-radius: 16px; }
         #dev-panel { background: ${colors.background}; }
         #dev-panel h2 { display: block; margin: 16px 0 4px; font: 22px ${fontFamilies.condensed}; color: ${colors.text}; }
         #dev-panel p, #dev-panel .message ~ .message { display: block; }

@@ -172,7 +172,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     formTrigger: { height: 52, paddingHorizontal: spacing.md, borderColor: colors.outlineStrong },
     invalid: { borderColor: colors.danger },
     // A fixed height keeps the search results at the top, above the keyboard.
-    dialog: { height: '84%', overflow: 'hidden', backgroundColor: colors.surface, borderWidth: 0, borderRadius: radius.xl },
+    // On a tablet, Dropdown would align the dialog with the trigger and push it off the screen.
+    dialog: {
+        left: 0,
+        alignSelf: 'center',
+        height: '84%',
+        overflow: 'hidden',
+        backgroundColor: colors.surface,
+        borderWidth: 0,
+        borderRadius: radius.xl,
+    },
     search: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.lg, paddingRight: spacing.sm },
     option: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xl },
     noMatch: { paddingHorizontal: spacing.xl },

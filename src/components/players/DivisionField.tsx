@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { type Division, DIVISIONS } from '../../domain';
 import { createThemedStyles, radius, spacing } from '../../styles';

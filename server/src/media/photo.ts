@@ -6,11 +6,15 @@ import sharp, { type Metadata, type OutputInfo } from 'sharp';
 import { MAX_PHOTO_PIXELS } from '../domain/index.ts';
 import { ApiError } from '../errors.ts';
 import type { ConvertedMedia } from './formats.ts';
+import { Semaphore } from './semaphore.ts';
 
 const MAX_CONTENT_EDGE_PX = 2048;
 const MAX_THUMBNAIL_EDGE_PX = 640;
 const JPEG_QUALITY = 82;
 const TIMEOUT_S = 30;
+
+// sharp shares libuv's four threads with file reads and response compression, so it gets only two of them.
+const decodeSemaphore = new Semaphore(2);
 
 // Each file is read once, and the cache would keep descriptors of deleted originals open.
 sharp.cache(false);
@@ -45,8 +49,8 @@ function encodeJpeg(input: string | Buffer, maxEdgePx: number): Promise<{ data: 
 /** Writes an upright JPEG and its thumbnail to `outputDirectory`. */
 export async function convertPhoto(input: string | Buffer, outputDirectory: string): Promise<ConvertedMedia> {
     await probePhoto(input);
-    const content = await encodeJpeg(input, MAX_CONTENT_EDGE_PX);
-    const thumbnail = await encodeJpeg(content.data, MAX_THUMBNAIL_EDGE_PX);
+    const content = await decodeSemaphore.run(() => encodeJpeg(input, MAX_CONTENT_EDGE_PX));
+    const thumbnail = await decodeSemaphore.run(() => encodeJpeg(content.data, MAX_THUMBNAIL_EDGE_PX));
     const contentPath = path.join(outputDirectory, 'content.jpg');
     const thumbnailPath = path.join(outputDirectory, 'thumbnail.jpg');
     await writeFile(contentPath, content.data);

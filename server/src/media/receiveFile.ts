@@ -54,6 +54,8 @@ function toReceiveError(error: unknown): ApiError {
 /** Streams the part named `file` to `outputPath` and returns the format of its bytes. The caller removes the file. */
 export function receiveFile(request: Request, response: Response, outputPath: string): Promise<MediaFormat> {
     return new Promise<MediaFormat>((resolve, reject) => {
+        // multer learns of an abort only from events, and would wait forever for a request that has already ended.
+        if (request.readableAborted) throw new Error('The client closed the connection before its body was read');
         let pendingWrite: Promise<MediaFormat> | undefined;
         const storage: StorageEngine = {
             _handleFile(_request, file, callback) {

@@ -1,6 +1,7 @@
 import { finished } from 'node:stream/promises';
 
 import type { AppContext } from '../context.ts';
+import { trackActiveUpload } from '../media/activeUploads.ts';
 import { assertContentLengthWithinLimit, receiveFile } from '../media/receiveFile.ts';
 import { mediaOperations } from '../schemas/media.schemas.ts';
 import { getViewableMedia } from '../services/mediaAccess.service.ts';
@@ -13,7 +14,10 @@ export function registerMediaRoutes(api: ApiRouter, context: AppContext): void {
         assertContentLengthWithinLimit(request);
         const owner = { accountId: account.id, idempotencyKey: headers['idempotency-key'] };
         const existingUpload = await findUploadByKey(context.db, owner);
-        if (!existingUpload) return createUpload(context, owner, (outputPath) => receiveFile(request, response, outputPath));
+        if (!existingUpload) {
+            const receive = (outputPath: string) => receiveFile(request, response, outputPath);
+            return trackActiveUpload(account.id, () => createUpload(context, owner, receive));
+        }
         // A phone can report a response that precedes the end of its request as a network error, and would retry forever.
         await Promise.allSettled([finished(request.resume())]);
         return existingUpload;

@@ -24,6 +24,15 @@ async function lockAttachableMedia(
         .where('id', 'in', mediaIds)
         .where('accountId', '=', accountId)
         .where('deletedAt', 'is', null)
+        .where(({ not, exists, selectFrom }) =>
+            not(
+                exists(
+                    selectFrom('homeRuns')
+                        .whereRef('homeRuns.id', '=', 'media.homeRunId')
+                        .where('homeRuns.deletedAt', 'is not', null)
+                )
+            )
+        )
         .forNoKeyUpdate()
         .execute();
     for (const mediaId of mediaIds) {

@@ -119,8 +119,8 @@ export async function createUpload(
                 await probePhoto(inputPath);
                 return storeForConversion(context, owner, 'photo', inputPath);
             case 'video':
-                await probeVideo(inputPath);
                 await consumeRateLimit(context, VIDEO_QUOTA, owner.accountId);
+                await probeVideo(inputPath);
                 return storeForConversion(context, owner, 'video', inputPath);
         }
     });

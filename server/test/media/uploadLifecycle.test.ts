@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { mkdir, readdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -85,6 +86,15 @@ describe('no file remains', () => {
         await expect.poll(listFiles, POLL_OPTIONS).toEqual(['original']);
         upload.abort();
         await expect.poll(listFiles, POLL_OPTIONS).toEqual([]);
+    });
+
+    test('after the client aborts before the server reads the body', async () => {
+        const requestEvent = once(server.httpServer, 'request');
+        const upload = startUpload(server.httpServer.address().port, account, await createJpeg());
+        const [, response] = await requestEvent;
+        upload.abort();
+        await expect.poll(() => response.writableEnded, POLL_OPTIONS).toBe(true);
+        expect(await readdir(tmpdir())).toEqual([path.basename(server.context.config.MEDIA_DIRECTORY)]);
     });
 
     test('after the storage fails between two files', async () => {

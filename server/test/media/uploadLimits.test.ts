@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES } from '../../src/domain/index.ts';
+import { MAX_ACTIVE_UPLOAD_COUNT } from '../../src/media/activeUploads.ts';
 import { consumeRateLimit } from '../../src/services/rateLimits.service.ts';
 import { UPLOAD_QUOTA, VIDEO_QUOTA } from '../../src/services/uploads.service.ts';
 import { createAccount } from '../support/factories.ts';
@@ -9,6 +10,8 @@ import { createImage, createJpeg, createVideo, readHeic } from '../support/media
 import { startUpload } from '../support/partialUpload.ts';
 import { useTestServer } from '../support/testServer.ts';
 import { postMedia, useFileListing } from '../support/uploads.ts';
+
+const POLL_OPTIONS = { timeout: 20_000 };
 
 const listFiles = useFileListing();
 const server = useTestServer();
@@ -92,6 +95,36 @@ describe('before the body has arrived', () => {
         await consumeRateLimit(server.context, UPLOAD_QUOTA, account.id, UPLOAD_QUOTA.points);
         const problem = await getEarlyResponse(await createJpeg(), MAX_PHOTO_BYTES);
         expect(problem).toMatchObject({ code: 'upload_quota_exceeded', retryAfterS: expect.any(Number) });
+    });
+});
+
+describe('with the most uploads in progress', () => {
+    let uploads;
+
+    beforeEach(async () => {
+        const firstBytes = padTo(await createJpeg(), 8192);
+        const { port } = server.httpServer.address();
+        uploads = Array.from({ length: MAX_ACTIVE_UPLOAD_COUNT }, () => startUpload(port, account, firstBytes));
+        await expect.poll(listFiles, POLL_OPTIONS).toHaveLength(MAX_ACTIVE_UPLOAD_COUNT);
+        return abortUploads;
+    });
+
+    async function abortUploads() {
+        uploads.forEach((upload) => upload.abort());
+        await expect.poll(listFiles, POLL_OPTIONS).not.toContain('original');
+    }
+
+    test('another upload of the account gets 429', async () => {
+        await postMedia(server, account, await createJpeg()).expect(429);
+    });
+
+    test('another account can upload', async () => {
+        await postMedia(server, await createAccount(server), await createJpeg()).expect(201);
+    });
+
+    test('the account can upload again after they are aborted', async () => {
+        await abortUploads();
+        await expect.poll(async () => (await postMedia(server, account, await createJpeg())).status, POLL_OPTIONS).toBe(201);
     });
 });
 

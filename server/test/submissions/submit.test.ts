@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { consumeRateLimit } from '../../src/services/rateLimits.service.ts';
-import { approveHomeRun, hidePlayer } from '../../src/services/status.service.ts';
+import { approveHomeRun, deleteHomeRun, hidePlayer } from '../../src/services/status.service.ts';
 import { SUBMISSION_LIMIT } from '../../src/services/submissions.service.ts';
 import { AUSTIN, createAccount, createBallpark, createPins, createPlayer } from '../support/factories.ts';
 import { runTransition } from '../support/homeRuns.ts';
@@ -131,6 +131,11 @@ describe('media', () => {
     test('a photo belongs to one home run', async () => {
         await fixture.submitHomeRun();
         expect(await getErrorCode({})).toBe('media_already_attached');
+    });
+
+    test('a photo of a deleted home run is not found', async () => {
+        await runTransition(server, deleteHomeRun, (await fixture.submitHomeRun()).id);
+        expect(await getErrorCode({})).toBe('media_not_found');
     });
 
     test('a refused item leaves no home run', async () => {

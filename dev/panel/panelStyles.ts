@@ -22,7 +22,7 @@ export const PANEL_CSS = `
 
     @media (min-width: 820px) {
         html { flex-direction: row; align-items: center; justify-content: center; gap: 40px; background: ${colors.avatar}; }
-        body { flex: none; width: 390px; height: min(844px, 100% - 32px); clip-path: inset(0 round 28px); }
+        body { flex: none; width: 390px; height: min(844px, 100% - 32px); overflow: hidden; }
         html { overflow: hidden; }
         #dev-panel { order: 0; display: block; width: 320px; padding: 8px 20px 20px; border-radius: 16px; }
         #dev-panel { background: ${colors.background}; }

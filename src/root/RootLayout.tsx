@@ -24,7 +24,8 @@ export function RootLayout(): ReactElement {
 
     return (
         <ThemeProvider value={navigationTheme}>
-            <Stack screenOptions={{ headerShown: false }}>
+            {/* On iOS 26 a swipe anywhere goes back by default, which a pin drag or a map pan would trigger. */}
+            <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
                 <Stack.Screen name="(tabs)" />
                 <Stack.Protected guard={isSignedIn}>
                     <Stack.Screen name="players/new" />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { STATE_NAMES } from '../../domain';
 import type { OwnPlayer } from '../../state/api';
-import { createThemedStyles, radius, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, radius, spacing } from '../../styles';
 import { formatNumber } from '../../utils/format';
 import {
     Avatar,
@@ -26,7 +26,7 @@ function Statistic({ label, children }: { label: string; children: ReactNode }):
     return (
         <View style={styles.statistic}>
             {children}
-            <Text variant="caption" color="onHeaderMuted" align="center">
+            <Text variant="caption" color="onHeaderMuted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {label}
             </Text>
         </View>
@@ -65,6 +65,8 @@ function Scoreboard({ player, longestFt }: { player: OwnPlayer; longestFt: numbe
 export function PlayerCard({ player }: { player: OwnPlayer }): ReactElement {
     const styles = useStyles();
     const { id, firstName, longestFt, pendingCount } = player;
+    const pendingText = pendingCount > 0 ? `${pendingCount} in review` : undefined;
+    const hasRoomForPill = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
     const hasProfile = player.homeRunCount > 0 && longestFt !== null && !player.isHidden;
 
     return (
@@ -112,8 +114,9 @@ export function PlayerCard({ player }: { player: OwnPlayer }): ReactElement {
             <ListRow
                 icon="clipboard-text-outline"
                 title="Submissions"
-                label={`${firstName}'s submissions${pendingCount > 0 ? `, ${pendingCount} in review` : ''}`}
-                trailing={pendingCount > 0 ? <StatusPill tone="warning" label={`${pendingCount} in review`} /> : undefined}
+                label={`${firstName}'s submissions${pendingText ? `, ${pendingText}` : ''}`}
+                subtitle={hasRoomForPill ? undefined : pendingText}
+                trailing={pendingText && hasRoomForPill ? <StatusPill tone="warning" label={pendingText} /> : undefined}
                 onPress={() => router.push({ pathname: '/submissions', params: { playerId: id } })}
             />
         </Card>

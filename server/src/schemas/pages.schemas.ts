@@ -25,7 +25,7 @@ export const pageOperations = {
     },
 } satisfies Operations;
 
-export const REMOVAL_FORM_LIMITS = { link: 500, description: 2000, contact: 200 };
+const REMOVAL_FORM_LIMITS = { link: 500, description: 2000, contact: 200 };
 
 const MIN_PHONE_DIGIT_COUNT = 10;
 

@@ -22,7 +22,7 @@ export interface TextStyle {
     color: string;
 }
 
-export interface TextLine {
+interface TextLine {
     /** The width of the text itself. */
     width: number;
     place(left: number, baselineY: number): OverlayOptions;

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Draft } from '../src/state/drafts/draftSchema';
 import { expect, test } from './support/fixtures';
-import { getCenter, getPinDistance, openPinStep, placePins, readDistanceFt } from './support/pins';
+import { getCenter, getPinDistance, placePins, readDistanceFt } from './support/pins';
+import { openPinStep } from './support/pinStep';
 
 const METERS_PER_LATITUDE_DEGREE = 111_195;
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { PlayerProfile, Submission } from '../src/state/api/api.generated';
+import { PAGE_SIZE } from '../src/domain';
+import type { PlayerProfile, ReviewItem, Submission } from '../src/state/api/api.generated';
 import type { TestApi } from './support/api';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -62,6 +63,22 @@ test('a rejection sends the preset reason followed by the note', async ({ page, 
         status: 'rejected',
         rejectReason: "The home plate pin isn't on home plate. It is on the mound.",
     });
+});
+
+test('a rejection can suspend the account, which clears its other items from the queue', async ({ page, api, openSignedIn }) => {
+    const { name, owner, player } = await createPendingHomeRun(api);
+    await api.submitHomeRun(owner, { playerId: player.id });
+    await openSignedIn(await api.createReviewerSession(), '/review');
+    await openReviewItem(page, name);
+
+    await clickButton(page, 'Reject…');
+    await page.getByRole('radio', { name: "Media can't be public" }).click();
+    await page.getByRole('checkbox', { name: 'Also suspend this account' }).click();
+    await clickButton(page, 'Reject home run');
+    await clickButton(page, 'Suspend');
+
+    await expect(page.getByText('Rejected, and account suspended')).toBeVisible();
+    await expect(page.getByTestId('review-item')).not.toContainText(name);
 });
 
 test('a rejection needs a reason', async ({ page, api, openSignedIn }) => {
@@ -180,4 +197,38 @@ test('suspending an account asks first and hides its player', async ({ page, req
     await clickButton(page, 'Suspend');
 
     await expect.poll(async () => (await request.get(`${API_URL}/players/${player.id}`)).status()).toBe(404);
+});
+
+/** Serves a queue of 300 copies of a real item. Three hundred real ones would slow every other test's queue. */
+async function stubLongQueue(page: Page, template: ReviewItem) {
+    const headers = { 'Access-Control-Allow-Origin': '*' };
+    const items = Array.from({ length: 300 }, (_, index) => ({
+        ...template,
+        id: `item-${index}`,
+        displayName: `Player ${index + 1}.`,
+        submittedAt: new Date(index * 1000).toISOString(),
+    }));
+    await page.route(`${API_URL}/review/homeruns/*/approve`, (route) => route.fulfill({ status: 204, headers }));
+    await page.route(`${API_URL}/review/homeruns{,?*}`, (route) => {
+        const start = Number(new URL(route.request().url()).searchParams.get('cursor'));
+        const nextCursor = start + PAGE_SIZE < items.length ? String(start + PAGE_SIZE) : null;
+        const counts = { homeRuns: items.length, nameChanges: 0, reports: 0 };
+        return route.fulfill({ headers, json: { items: items.slice(start, start + PAGE_SIZE), nextCursor, counts } });
+    });
+}
+
+test('a queue of 300 continues in order across pages and counts down', async ({ page, api, openSignedIn }) => {
+    await createPendingHomeRun(api);
+    const reviewer = await api.createReviewerSession();
+    const { items } = await api.send<{ items: [ReviewItem] }>(reviewer, 'GET', '/review/homeruns');
+    await stubLongQueue(page, items[0]);
+    await openSignedIn(reviewer, '/review');
+    await openReviewItem(page, 'Player 49.');
+
+    for (const nextName of ['Player 50.', 'Player 51.', 'Player 52.']) {
+        await clickButton(page, 'Approve');
+        await expect(page.getByTestId('review-item')).toContainText(nextName);
+    }
+
+    await expect(page.getByRole('radio', { name: /^Pending\D+297$/ })).toBeVisible();
 });

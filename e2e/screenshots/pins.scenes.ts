@@ -1,6 +1,7 @@
 import { configureDevice } from '../support/device';
 import { expect } from '../support/fixtures';
-import { openPinStep, placePins, tapMap } from '../support/pins';
+import { placePins, tapMap } from '../support/pins';
+import { openPinStep } from '../support/pinStep';
 import { scene } from './scene';
 
 scene('pins-grid', async ({ page, api, openSignedIn, capture }) => {
@@ -19,7 +20,7 @@ scene('pins-grid', async ({ page, api, openSignedIn, capture }) => {
 
 scene('pins-plate-too-far', async ({ page, api, openSignedIn, capture }) => {
     await openPinStep({ page, api, openSignedIn }, 'Cedar Ridge Ballfields');
-    await expect(page.getByText('Is this home plate?')).toBeVisible();
+    await expect(page.getByText('Check the pin')).toBeVisible();
     await capture('pins-suggested-plate');
 
     await placePins(page, 160);
@@ -36,4 +37,11 @@ scene('pins-imagery-unavailable', async ({ page, api, openSignedIn }) => {
     await configureDevice(page, { isImageryUnavailable: true });
     await openPinStep({ page, api, openSignedIn });
     await expect(page.getByText('The map is slow to load.')).toBeVisible();
+});
+
+scene('pins-offline-grid', async ({ page, context, api, openSignedIn }) => {
+    await openPinStep({ page, api, openSignedIn });
+    await context.setOffline(true);
+    await page.getByRole('button', { name: 'Measure on a grid instead' }).click();
+    await placePins(page, 80);
 });

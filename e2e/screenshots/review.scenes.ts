@@ -38,7 +38,7 @@ scene('review-map', async ({ page, api, openSignedIn, capture }) => {
     await page.getByRole('button', { name: 'Open the map' }).click();
 });
 
-scene('review-name-changes', async ({ page, request, api, openSignedIn, capture }) => {
+scene('review-name-changes', async ({ page, api, openSignedIn, capture }) => {
     const name = createUniqueName();
     const owner = await api.createSession();
     const player = await api.createPlayer(owner, { firstName: name });
@@ -52,7 +52,7 @@ scene('review-name-changes', async ({ page, request, api, openSignedIn, capture 
         description: 'This is my son. I did not agree to this.',
         contact: 'dana@example.com',
     };
-    await request.post(`${API_URL}/removal-request`, { form, failOnStatusCode: true });
+    await page.request.post(`${API_URL}/removal-request`, { form, failOnStatusCode: true });
     await api.send(owner, 'PATCH', `/players/${player.id}`, { data: { firstName: 'Maximiliano' } });
     await openSignedIn(await api.createReviewerSession(), '/review');
 

@@ -1,7 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { FEET_PER_METER } from '../../src/domain';
-import type { Fixtures } from './fixtures';
 
 const PLATE_BELOW_CENTER_POINTS = 70;
 const PROBE_POINTS = 200;
@@ -46,22 +45,4 @@ export async function placePins(page: Page, distanceM: number): Promise<void> {
     const nudgeButton = page.getByRole('button', { name: `Move landing spot 1 foot ${missingFt > 0 ? 'north' : 'south'}` });
     for (let count = 0; count < Math.abs(missingFt); count++) await nudgeButton.click();
     await expect(getPinDistance(page)).toHaveAccessibleName(`${targetFt} feet`);
-}
-
-/** Starts a draft for a new account and stops at pin placement. The default ballpark has no home runs, so no suggested plate. */
-export async function openPinStep(
-    { page, api, openSignedIn }: Fixtures & { page: Page },
-    ballparkName = 'Wahconah Park'
-): Promise<void> {
-    const session = await api.createSession();
-    await api.createPlayer(session);
-    await openSignedIn(session, '/submit');
-    await page.getByRole('button', { name: 'Measure a home run' }).click();
-    await page.getByRole('button', { name: 'Next' }).click();
-    await page.getByLabel('Search ballparks').fill(ballparkName);
-    await page
-        .getByRole('button', { name: `${ballparkName},` })
-        .first()
-        .click();
-    await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
 }

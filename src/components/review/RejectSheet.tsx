@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { MAX_NOTE_LENGTH } from '../../domain';
-import { Button, ChoiceCards, InlineError, Sheet, TextField } from '../common';
+import { Button, Checkbox, ChoiceCards, InlineError, Sheet, TextField } from '../common';
 
 /** `label` is for the reviewer; `text` is what the family reads. */
 const PRESETS = [
@@ -23,20 +23,21 @@ const MAX_NOTE_INPUT_LENGTH = MAX_NOTE_LENGTH - Math.max(...PRESETS.map(({ text 
 interface RejectSheetProps {
     visible: boolean;
     onClose: () => void;
-    onReject: (reason: string) => void;
+    onReject: (reason: string, suspendAccount: boolean) => void;
 }
 
 /** Keeps its input while closed, so that a failed rejection can be sent again. */
 export function RejectSheet({ visible, onClose, onReject }: RejectSheetProps): ReactElement {
     const [presetText, setPresetText] = useState<string | null>(null);
     const [note, setNote] = useState('');
+    const [suspendAccount, setSuspendAccount] = useState(false);
     const [wasSubmitted, setWasSubmitted] = useState(false);
     const reason = `${presetText ?? ''} ${note.trim()}`.trim();
     const isMissing = wasSubmitted && !reason;
 
     function submitReason(): void {
         setWasSubmitted(true);
-        if (reason) onReject(reason);
+        if (reason) onReject(reason, suspendAccount);
     }
 
     return (
@@ -60,6 +61,7 @@ export function RejectSheet({ visible, onClose, onReject }: RejectSheetProps): R
                 maxLength={MAX_NOTE_INPUT_LENGTH}
                 multiline
             />
+            <Checkbox label="Also suspend this account" checked={suspendAccount} onChange={setSuspendAccount} />
         </Sheet>
     );
 }

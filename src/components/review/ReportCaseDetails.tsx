@@ -30,7 +30,7 @@ function getStatements({ reports, removalRequest }: ReportCase): { label: string
         return [
             { label: 'What they wrote', texts: [removalRequest.description] },
             { label: 'Link', texts: [removalRequest.link] },
-            { label: 'Reply to', texts: [removalRequest.contact] },
+            { label: 'Reply before you close this', texts: [removalRequest.contact] },
         ].filter(({ texts }) => texts[0]);
     }
     return [...new Set(reports.map(({ reason }) => reason))].map((reason) => {

@@ -66,11 +66,18 @@ export function ReviewFacts({ item }: { item: ReviewItem }): ReactElement {
                 <Distance feet={item.distanceFt} />
             </View>
             {item.flags.length > 0 && <Flags item={item} />}
-            <View style={styles.evidenceRow}>
-                <Evidence isPresent={item.checkInDistanceM !== null} label={formatCheckIn(item.checkInDistanceM)} />
-                <Evidence isPresent={item.witnessState === 'confirmed'} label={WITNESS_LABELS[item.witnessState]} />
-            </View>
         </>
+    );
+}
+
+export function ReviewEvidence({ item }: { item: ReviewItem }): ReactElement {
+    const styles = useStyles();
+
+    return (
+        <View style={styles.evidenceRow}>
+            <Evidence isPresent={item.checkInDistanceM !== null} label={formatCheckIn(item.checkInDistanceM)} />
+            <Evidence isPresent={item.witnessState === 'confirmed'} label={WITNESS_LABELS[item.witnessState]} />
+        </View>
     );
 }
 

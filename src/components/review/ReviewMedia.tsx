@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MediaItem } from '../../state/api';
 import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing } from '../../styles';
-import { formatCount } from '../../utils/format';
 import { Icon, Text, Touchable } from '../common';
 import { MediaThumbnail } from '../media/MediaThumbnail';
 import { MediaViewer } from '../media/MediaViewer';
 
-const REMOVED_OPACITY = 0.25;
+const REMOVED_OPACITY = 0.15;
 // One short row, so that all the media of a home run is on screen with the Approve button.
 const THUMBNAIL_HEIGHT = 92;
 
@@ -40,6 +39,17 @@ export function ReviewMedia({ media, removedIds = [], onToggle }: ReviewMediaPro
                                     style={styles.thumbnail}
                                 />
                             </View>
+                            {isRemoved && (
+                                <Text
+                                    variant="captionStrong"
+                                    color="danger"
+                                    align="center"
+                                    aria-live="polite"
+                                    style={styles.removedLabel}
+                                >
+                                    Will be removed
+                                </Text>
+                            )}
                             {onToggle && (isRemoved || canRemove) && (
                                 <Touchable
                                     label={`${isRemoved ? 'Keep' : 'Remove'} ${name}`}
@@ -55,11 +65,6 @@ export function ReviewMedia({ media, removedIds = [], onToggle }: ReviewMediaPro
                     );
                 })}
             </View>
-            {removedIds.length > 0 && (
-                <Text variant="label" color="danger" aria-live="polite">
-                    {`${formatCount(removedIds.length, 'photo')} will be removed when you approve.`}
-                </Text>
-            )}
             {viewerIndex !== null && <MediaViewer items={media} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />}
         </>
     );
@@ -79,10 +84,11 @@ export function MediaPreloader({ media }: { media: MediaItem[] }): ReactElement 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    row: { flexDirection: 'row', gap: spacing.sm },
-    cell: { flex: 1, maxWidth: '50%' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    cell: { flex: 1, minWidth: '21%', maxWidth: '50%' },
     thumbnail: { height: THUMBNAIL_HEIGHT },
     removed: { opacity: REMOVED_OPACITY },
+    removedLabel: { position: 'absolute', left: 0, right: 0, bottom: spacing.sm, pointerEvents: 'none' },
     toggle: {
         position: 'absolute',
         top: 0,

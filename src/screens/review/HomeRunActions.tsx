@@ -6,6 +6,7 @@ import { RejectSheet } from '../../components/review/RejectSheet';
 import { type ReviewItem, useApproveHomeRunMutation, useRejectHomeRunMutation } from '../../state/api';
 import { spacing } from '../../styles';
 import { useDecision } from './useDecision';
+import { useSuspensionConfirmation } from './useSuspensionConfirmation';
 
 /** Approve ignores taps this long after an item appears, so that a double tap cannot publish it unseen. */
 const APPROVE_DELAY_MS = 400;
@@ -23,6 +24,7 @@ export function HomeRunActions({ item, removedMediaIds, onSkip, onDecided }: Hom
     const [approveHomeRun] = useApproveHomeRunMutation();
     const [rejectHomeRun] = useRejectHomeRunMutation();
     const { pendingAction, sendDecision } = useDecision<'approve' | 'reject'>(onDecided);
+    const confirmSuspension = useSuspensionConfirmation();
     const [isSheetVisible, setIsSheetVisible] = useState(false);
     const [canApprove, setCanApprove] = useState(false);
 
@@ -35,16 +37,19 @@ export function HomeRunActions({ item, removedMediaIds, onSkip, onDecided }: Hom
         void sendDecision({
             action: 'approve',
             sendRequest: () => approveHomeRun({ id, body: { revision, removedMediaIds } }),
-            successText: `Approved: ${displayName}, ${distanceFt} ft`,
+            successText: `Approved: ${displayName}, ${distanceFt} feet`,
+            isQuiet: true,
         });
     }
 
-    function sendRejection(reason: string): void {
+    async function sendRejection(reason: string, suspendAccount: boolean): Promise<void> {
         setIsSheetVisible(false);
-        void sendDecision({
+        if (suspendAccount && !(await confirmSuspension(displayName))) return;
+        await sendDecision({
             action: 'reject',
-            sendRequest: () => rejectHomeRun({ id, body: { revision, reason } }),
-            successText: `Rejected: ${displayName}, ${distanceFt} ft`,
+            sendRequest: () => rejectHomeRun({ id, body: { revision, reason, suspendAccount } }),
+            successText: suspendAccount ? 'Rejected, and account suspended' : `Rejected: ${displayName}, ${distanceFt} ft`,
+            suspendsAccount: suspendAccount,
         });
     }
 

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/common';
-import { ReviewFacts } from '../../components/review/ReviewFacts';
+import { ReviewEvidence, ReviewFacts } from '../../components/review/ReviewFacts';
 import { ReviewMap } from '../../components/review/ReviewMap';
 import { MediaPreloader, ReviewMedia } from '../../components/review/ReviewMedia';
 import type { ReviewItem } from '../../state/api';
@@ -39,6 +39,7 @@ export function HomeRunReview({ item, nextItem, onSkip, onDecided }: HomeRunRevi
                     <View key={revisionKey} testID="review-item" style={styles.details}>
                         <ReviewFacts item={item} />
                         <ReviewMedia media={item.media} removedIds={removedMediaIds} onToggle={toggleMedia} />
+                        <ReviewEvidence item={item} />
                     </View>
                 </Card>
                 {nextItem && <MediaPreloader media={nextItem.media} />}

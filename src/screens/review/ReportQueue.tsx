@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, PagedList, useConfirm } from '../../components/common';
+import { Button, Card, PagedList } from '../../components/common';
 import { EmptyQueue } from '../../components/review/EmptyQueue';
 import { ReportCaseDetails } from '../../components/review/ReportCaseDetails';
 import { CardGap, CardsSkeleton } from '../../components/review/ReviewSkeletons';
-import { api, type ReportCase, type ResolveReportCaseApiArg, useResolveReportCaseMutation } from '../../state/api';
-import { useAppDispatch } from '../../state/hooks';
+import { type ReportCase, type ResolveReportCaseApiArg, useResolveReportCaseMutation } from '../../state/api';
 import { spacing } from '../../styles';
 import { useDecision } from './useDecision';
 import type { ReviewQueue } from './useReviewQueues';
+import { useSuspensionConfirmation } from './useSuspensionConfirmation';
 
 type CaseAction = ResolveReportCaseApiArg['body']['action'];
 
@@ -19,15 +19,9 @@ const SUCCESS_TEXTS: Record<CaseAction, string> = {
     suspend: 'Account suspended',
 };
 
-function ReportCaseCard({
-    reportCase,
-    onDecided,
-}: {
-    reportCase: ReportCase;
-    onDecided: (action: CaseAction) => void;
-}): ReactElement {
+function ReportCaseCard({ reportCase, onDecided }: { reportCase: ReportCase; onDecided: () => void }): ReactElement {
     const { targetType, targetId, revision, player, isHidden } = reportCase;
-    const confirm = useConfirm();
+    const confirmSuspension = useSuspensionConfirmation();
     const [resolveReportCase] = useResolveReportCaseMutation();
     const { pendingAction, sendDecision } = useDecision<CaseAction>(onDecided);
 
@@ -36,35 +30,26 @@ function ReportCaseCard({
             action,
             sendRequest: () => resolveReportCase({ targetType, id: targetId, body: { revision, action } }),
             successText: player ? SUCCESS_TEXTS[action] : 'Marked as handled',
+            suspendsAccount: action === 'suspend',
         });
     }
 
-    async function confirmSuspension(displayName: string): Promise<void> {
-        const isConfirmed = await confirm({
-            title: 'Suspend this account?',
-            message: `The account behind ${displayName} is signed out and can't sign in again. All of its players and home runs are hidden.`,
-            confirmLabel: 'Suspend',
-            destructive: true,
-        });
-        if (isConfirmed) resolveCase('suspend');
+    async function suspendAccount(displayName: string): Promise<void> {
+        if (await confirmSuspension(displayName)) resolveCase('suspend');
     }
-
-    const dismissButton = (
-        <Button
-            variant="secondary"
-            label={player ? 'Dismiss' : 'Mark as handled'}
-            busy={pendingAction === 'dismiss'}
-            onPress={() => resolveCase('dismiss')}
-            style={styles.button}
-        />
-    );
 
     return (
         <View testID="report-case">
             <Card style={styles.card}>
                 <ReportCaseDetails reportCase={reportCase} />
                 <View style={styles.row}>
-                    {dismissButton}
+                    <Button
+                        variant="secondary"
+                        label={player ? 'Dismiss' : 'Mark as handled'}
+                        busy={pendingAction === 'dismiss'}
+                        onPress={() => resolveCase('dismiss')}
+                        style={styles.button}
+                    />
                     {player && (
                         <Button
                             variant="dangerFilled"
@@ -81,7 +66,7 @@ function ReportCaseCard({
                         icon="account-cancel-outline"
                         label="Suspend account"
                         busy={pendingAction === 'suspend'}
-                        onPress={() => void confirmSuspension(player.displayName)}
+                        onPress={() => void suspendAccount(player.displayName)}
                         style={styles.suspendButton}
                     />
                 )}
@@ -91,14 +76,6 @@ function ReportCaseCard({
 }
 
 export function ReportQueue({ queue: { query, items, getKey, markDecided } }: { queue: ReviewQueue<ReportCase> }): ReactElement {
-    const dispatch = useAppDispatch();
-
-    function closeCase(reportCase: ReportCase, action: CaseAction): void {
-        markDecided(reportCase);
-        // A suspension also removes the account's other items from every queue.
-        if (action === 'suspend') dispatch(api.util.invalidateTags(['review']));
-    }
-
     return (
         <PagedList
             query={query}
@@ -107,9 +84,7 @@ export function ReportQueue({ queue: { query, items, getKey, markDecided } }: { 
             empty={<EmptyQueue title="No open reports" message="Reports and removal requests appear here." query={query} />}
             keyExtractor={getKey}
             ItemSeparatorComponent={CardGap}
-            renderItem={({ item }) => (
-                <ReportCaseCard key={getKey(item)} reportCase={item} onDecided={(action) => closeCase(item, action)} />
-            )}
+            renderItem={({ item }) => <ReportCaseCard key={getKey(item)} reportCase={item} onDecided={() => markDecided(item)} />}
         />
     );
 }

@@ -23,9 +23,11 @@ export function ReviewScreen(): ReactElement {
     // Name changes are rare, so their segment takes room only while there are some.
     const hasNameSegment = !!queues.nameChanges.count || queueName === 'nameChanges';
     const queueNames: QueueName[] = hasNameSegment ? ['homeRuns', 'reports', 'nameChanges'] : ['homeRuns', 'reports'];
+    // Three segments have no room for the dot on a small phone.
+    const separator = hasNameSegment ? ' ' : ' · ';
     const options = queueNames.map((name) => {
         const { count } = queues[name];
-        return { value: name, label: count === undefined ? QUEUE_LABELS[name] : `${QUEUE_LABELS[name]} · ${count}` };
+        return { value: name, label: count === undefined ? QUEUE_LABELS[name] : `${QUEUE_LABELS[name]}${separator}${count}` };
     });
 
     const listButton = queueName === 'homeRuns' && !!queues.homeRuns.count && (

@@ -18,10 +18,9 @@ function Caption({ color = 'textMuted', children }: { color?: ColorName; childre
 }
 
 function getInstruction({ pins, activePin, suggestedPlate }: PinState): { title: string; detail: string } {
-    if (activePin === 'landing') return { title: 'Tap where it landed', detail: LANDING_RULE };
+    if (activePin === 'landing') return { title: 'Tap the spot', detail: LANDING_RULE };
     if (!pins.plate) return { title: 'Tap home plate', detail: 'Move and zoom the map to find your field.' };
-    if (pins.plate === suggestedPlate)
-        return { title: 'Is this home plate?', detail: 'Earlier home runs here started from this spot.' };
+    if (pins.plate === suggestedPlate) return { title: 'Check the pin', detail: 'Earlier home runs here started from this spot.' };
     return { title: 'Line it up', detail: 'Drag the pin or use the arrows to put it on the plate.' };
 }
 

@@ -6,6 +6,7 @@ import { openReviewItem } from './support/review';
 import {
     addPhotos,
     BALLPARK_TIME_ZONE,
+    chooseBallpark,
     getOnlySubmission,
     measureHomeRun,
     moveDeviceTo,
@@ -120,11 +121,15 @@ test("the witness cannot be the account's own number in another spelling", async
 
 test('"Add another" keeps the date, ballpark and home plate', async ({ page, api, openSignedIn }) => {
     const { ballpark } = await openSubmitTab({ page, api, openSignedIn });
-    await openReviewStep(page, ballpark);
+    await openBallparkStep(page, `${new Date().getFullYear() - 1}-06-06`);
+    await chooseBallpark(page, ballpark);
+    await measureHomeRun(page);
+    await addPhotos(page);
+    await skipToReview(page);
     await submitForReview(page);
 
     await pressButton(page, 'Add another');
-    await expect(page.getByRole('button', { name: /^Date/ })).toContainText('Today');
+    await expect(page.getByRole('button', { name: /^Date/ })).toContainText('June 6');
     await pressButton(page, 'Next: find the ballpark');
     await pressButton(page, ballpark.name);
 
@@ -167,4 +172,16 @@ test('a refusal opens the step at fault', async ({ page, api, openSignedIn }) =>
 
     await expect(page.getByRole('heading', { name: 'Who hit it?' })).toBeVisible();
     await expect(page.getByText('Not sent. That player has been deleted.')).toBeVisible();
+});
+
+test('notification permission is requested after the first submit, and not before', async ({ page, api, openSignedIn }) => {
+    let registrationCount = 0;
+    page.on('request', (request) => (registrationCount += Number(request.url().endsWith('/devices'))));
+    const { ballpark } = await openSubmitTab({ page, api, openSignedIn });
+    await openReviewStep(page, ballpark);
+    expect(registrationCount).toBe(0);
+
+    await submitForReview(page);
+
+    await expect.poll(() => registrationCount).toBe(1);
 });

@@ -1,5 +1,6 @@
 import { getLocalDate } from '../../src/domain';
 import type { WitnessRequest } from '../../src/state/api/api.generated';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { sendReport } from '../support/review';
@@ -23,7 +24,7 @@ scene('submissions-edit', async ({ page, context, api, openSignedIn, capture }) 
     for (let count = 0; count < 3; count++) await sendReport(api, { targetType: 'homeRun', targetId: hidden.id, reason: 'other' });
     await api.rejectHomeRun(await api.submitHomeRun(session, { playerId, distanceFt: 342 }), REJECT_REASON);
     const verified = await api.createApprovedHomeRun(session, { ...today, checkIn, distanceFt: 304 });
-    await api.send(null, 'POST', `/witness/${(await requestWitness(verified.id)).token}/confirm`);
+    await page.request.post(`${API_URL}/witness/${(await requestWitness(verified.id)).token}/confirm`);
     await requestWitness((await api.submitHomeRun(session, { ...today, distanceFt: 271 })).id);
 
     await openSignedIn(session, `/submissions?playerId=${playerId}`);

@@ -12,7 +12,7 @@ const MAX_CHECK_IN_DISTANCE_FT = Math.floor((MAX_CHECK_IN_DISTANCE_M * FEET_PER_
 function getProblemText(problem: FixProblem): { title: string; message: string } {
     switch (problem.type) {
         case 'denied':
-            return { title: 'Location is off.', message: 'A check-in needs it to show that you were at the field.' };
+            return { title: 'Location is off.', message: 'Big Fly needs it to tell that you are at the field.' };
         case 'approximate':
             return {
                 title: 'Your location is only approximate.',

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, spacing } from '../../styles';
-import { Card, Distance, Divider, Icon, Text, Touchable } from '../common';
+import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles';
+import { Card, Distance, Divider, Icon, Skeleton, Text, Touchable } from '../common';
 
 export const SUBMISSION_THUMBNAIL_SIZE = 52;
 
@@ -33,7 +33,7 @@ export function SubmissionFrame(props: SubmissionFrameProps): ReactElement {
                         <View style={styles.headline}>
                             {distanceFt === null ? (
                                 <Text variant="title" uppercase>
-                                    Not measured
+                                    No pins
                                 </Text>
                             ) : (
                                 <Distance feet={distanceFt} size="sm" />
@@ -67,6 +67,21 @@ export function SubmissionRow({ children, action }: { children: ReactNode; actio
     );
 }
 
+export function SubmissionSkeleton(): ReactElement {
+    return (
+        <Card style={styles.skeleton}>
+            <View style={styles.skeletonSummary}>
+                <Skeleton width={SUBMISSION_THUMBNAIL_SIZE} height={SUBMISSION_THUMBNAIL_SIZE} borderRadius={radius.md} />
+                <View style={styles.skeletonDetails}>
+                    <Skeleton width={72} height={24} />
+                    <Skeleton width="70%" height={12} />
+                </View>
+            </View>
+            <Skeleton width="60%" height={14} />
+        </Card>
+    );
+}
+
 const styles = StyleSheet.create({
     top: { flexDirection: 'row', alignItems: 'flex-start' },
     summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
@@ -85,6 +100,9 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
+    skeleton: { gap: spacing.lg, padding: spacing.md, marginBottom: spacing.md },
+    skeletonSummary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    skeletonDetails: { flex: 1, gap: spacing.sm },
     body: { paddingHorizontal: spacing.md },
     row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
     state: {

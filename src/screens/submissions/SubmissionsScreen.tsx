@@ -3,9 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyArtwork } from '../../components/artwork/EmptyArtwork';
-import { BackHeader, Banner, EmptyState, OfflineBanner, PagedList, Screen, Skeleton } from '../../components/common';
+import { BackHeader, Banner, EmptyState, OfflineBanner, PagedList, Screen } from '../../components/common';
 import { MediaViewer } from '../../components/media/MediaViewer';
 import { DraftCard } from '../../components/submit/DraftCard';
+import { SubmissionSkeleton } from '../../components/submit/SubmissionFrame';
 import { SyncStatusPill } from '../../components/submit/SyncStatusPill';
 import { usePlayers } from '../../hooks/usePlayers';
 import type { Submission } from '../../state/api';
@@ -13,7 +14,7 @@ import type { Draft } from '../../state/drafts/draftSchema';
 import { selectDrafts } from '../../state/drafts/draftsSlice';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsOnline } from '../../state/network/networkSlice';
-import { radius, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import { getErrorText } from '../../utils/errorText';
 import { DraftsGate } from '../submit/DraftsGate';
 import { useStartDraft } from '../submit/useStartDraft';
@@ -86,7 +87,7 @@ function SubmissionList({ playerId, showsPlayer }: { playerId: string | undefine
                 getItemType={(item) => ('send' in item ? 'draft' : 'submission')}
                 ItemSeparatorComponent={Separator}
                 skeleton={SKELETON_KEYS.map((key) => (
-                    <Skeleton key={key} height={124} borderRadius={radius.lg} style={styles.skeleton} />
+                    <SubmissionSkeleton key={key} />
                 ))}
                 empty={
                     <EmptyState
@@ -120,5 +121,4 @@ export function SubmissionsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
     separator: { height: spacing.md },
-    skeleton: { marginBottom: spacing.md },
 });

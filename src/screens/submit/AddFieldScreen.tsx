@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { useAdapters } from '../../adapters';
-import { NearbyPrompt } from '../../components/ballparks/NearbyPrompt';
-import { ActionBar, BackHeader, Button, Field, Screen, StatePicker, Text, TextField } from '../../components/common';
+import { ActionBar, BackHeader, Button, Field, InlineError, Screen, StatePicker, Text, TextField } from '../../components/common';
 import { PositionPicker } from '../../components/map/PositionPicker';
+import { FixProblemBanner } from '../../components/submit/FixProblemBanner';
 import { MAX_BALLPARK_NAME_LENGTH, MAX_CITY_LENGTH, normalizeText, STATE_CODES } from '../../domain';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { chooseBallpark } from '../../state/drafts/draftEditing';
@@ -23,7 +23,7 @@ const fieldSchema = z.object({
     name: z.string().overwrite(normalizeText).min(1, "Enter the field's name."),
     city: z.string().overwrite(normalizeText).min(1, 'Enter the city or town.'),
     state: z.enum(STATE_CODES, 'Choose the state.'),
-    position: z.object({ lat: z.number(), lng: z.number() }, 'Tap the field on the map.'),
+    position: z.object({ lat: z.number(), lng: z.number() }, 'Mark the field on the map.'),
 });
 
 type FieldValues = z.infer<typeof fieldSchema>;
@@ -40,6 +40,7 @@ function AddFieldForm({ draft, header }: { draft: Draft; header: ReactElement })
     const { control, handleSubmit, formState } = useForm<FieldValues>({ resolver: zodResolver(fieldSchema), defaultValues });
     const [city, state] = useWatch({ control, name: ['city', 'state'] });
     const { center, nearby, locateDevice } = useFieldCenter(defaultValues.position ?? null, city, state);
+    const positionError = formState.errors.position?.message;
     const allowExit = useDiscardConfirmation(formState.isDirty);
 
     // The server creates the ballpark when the draft is sent. Until then its dates are judged in the phone's time zone.
@@ -52,6 +53,8 @@ function AddFieldForm({ draft, header }: { draft: Draft; header: ReactElement })
 
     const footer = (
         <ActionBar>
+            {/* Here and not beside the map, which is below the fold on a small phone. */}
+            {!!positionError && <InlineError message={positionError} />}
             <Button label="Use this field" onPress={handleSubmit(saveField)} />
         </ActionBar>
     );
@@ -99,8 +102,8 @@ function AddFieldForm({ draft, header }: { draft: Draft; header: ReactElement })
             <Controller
                 control={control}
                 name="position"
-                render={({ field, fieldState }) => (
-                    <Field label="Where is it?" hint={center && 'Tap home plate on the map.'} error={fieldState.error?.message}>
+                render={({ field }) => (
+                    <Field label="Where is it?" hint={center && 'Tap home plate on the map.'}>
                         {center ? (
                             <PositionPicker
                                 key={`${center.lat},${center.lng}`}
@@ -114,7 +117,15 @@ function AddFieldForm({ draft, header }: { draft: Draft; header: ReactElement })
                                 <Text variant="bodySmall" color="textMuted">
                                     The map opens once we have your location, or the city and state.
                                 </Text>
-                                <NearbyPrompt nearby={nearby} onLocate={locateDevice} />
+                                {nearby.status === 'denied' && <FixProblemBanner problem={{ type: 'denied' }} />}
+                                {nearby.status === 'unavailable' && <FixProblemBanner problem={{ type: 'noFix' }} />}
+                                <Button
+                                    variant="secondary"
+                                    icon="crosshairs-gps"
+                                    label="Use my location"
+                                    busy={nearby.status === 'locating'}
+                                    onPress={locateDevice}
+                                />
                             </>
                         )}
                     </Field>

@@ -71,7 +71,7 @@ function SubmitContent({ header }: { header: ReactElement }): ReactElement {
                 <EmptyState
                     artwork={<EmptyArtwork name="clipboard" />}
                     title="Who's at bat?"
-                    message="Add a player first, then measure their home run."
+                    message="Add a player first. Then you can measure their home run and see where it ranks."
                     action={{ label: 'Add player', icon: 'plus', onPress: () => router.push('/players/new') }}
                 />
             </Screen>

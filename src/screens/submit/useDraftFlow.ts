@@ -28,7 +28,7 @@ export function closeFlow(): void {
 
 export function useDraftFlow(draft: Draft): DraftFlow {
     const dispatch = useAppDispatch();
-    const [isRevising, setIsRevising] = useState(draft.send.status === 'refused');
+    const [isRevising, setIsRevising] = useState(draft.send.status === 'refused' && draft.step !== 'review');
     // A stored home run opens on its review, and each step is reached from there.
     const isStored = getRevisedHomeRunId(draft) !== null;
     const returnsToReview = draft.step !== 'review' && (isRevising || isStored);

@@ -88,7 +88,7 @@ function EditWarning({ voidsWitness, dropsCheckIn }: EditEffects): ReactElement 
         <Banner
             tone="warning"
             title={`This change ${losses}.`}
-            message="The details you changed are not the ones that were confirmed."
+            message={voidsWitness ? 'They were asked about the earlier details. You can ask again afterwards.' : 'It was for another day or place.'}
         />
     );
 }

@@ -28,6 +28,17 @@ const fieldSchema = z.object({
 
 type FieldValues = z.infer<typeof fieldSchema>;
 
+const TEXT_FIELDS = [
+    {
+        name: 'name',
+        label: 'Field name',
+        placeholder: 'Lincoln Park, Field 3',
+        hint: 'Only you can see it until a home run there is approved.',
+        maxLength: MAX_BALLPARK_NAME_LENGTH,
+    },
+    { name: 'city', label: 'City', maxLength: MAX_CITY_LENGTH },
+] as const;
+
 function getDefaultValues({ ballpark, plate }: Draft): Partial<FieldValues> {
     const position = plate ?? (ballpark?.isLocal ? { lat: ballpark.lat, lng: ballpark.lng } : undefined);
     return { name: ballpark?.isLocal ? ballpark.name : '', city: ballpark?.city ?? '', state: ballpark?.state, position };
@@ -60,38 +71,23 @@ function AddFieldForm({ draft, header }: { draft: Draft; header: ReactElement })
     );
     return (
         <Screen header={header} footer={footer} scroll>
-            <Controller
-                control={control}
-                name="name"
-                render={({ field, fieldState }) => (
-                    <TextField
-                        ref={field.ref}
-                        label="Field name"
-                        placeholder="Lincoln Park, Field 3"
-                        autoCapitalize="words"
-                        maxLength={MAX_BALLPARK_NAME_LENGTH}
-                        value={field.value}
-                        onChangeText={field.onChange}
-                        error={fieldState.error?.message}
-                        hint="Only you can see it until a home run there is approved."
-                    />
-                )}
-            />
-            <Controller
-                control={control}
-                name="city"
-                render={({ field, fieldState }) => (
-                    <TextField
-                        ref={field.ref}
-                        label="City"
-                        autoCapitalize="words"
-                        maxLength={MAX_CITY_LENGTH}
-                        value={field.value}
-                        onChangeText={field.onChange}
-                        error={fieldState.error?.message}
-                    />
-                )}
-            />
+            {TEXT_FIELDS.map(({ name, ...inputProps }) => (
+                <Controller
+                    key={name}
+                    control={control}
+                    name={name}
+                    render={({ field, fieldState }) => (
+                        <TextField
+                            {...inputProps}
+                            ref={field.ref}
+                            autoCapitalize="words"
+                            value={field.value}
+                            onChangeText={field.onChange}
+                            error={fieldState.error?.message}
+                        />
+                    )}
+                />
+            ))}
             <Controller
                 control={control}
                 name="state"

@@ -88,7 +88,11 @@ function EditWarning({ voidsWitness, dropsCheckIn }: EditEffects): ReactElement 
         <Banner
             tone="warning"
             title={`This change ${losses}.`}
-            message={voidsWitness ? 'They were asked about the earlier details. You can ask again afterwards.' : 'It was for another day or place.'}
+            message={
+                voidsWitness
+                    ? 'They were asked about the earlier details. You can ask again afterwards.'
+                    : 'It was for another day or place.'
+            }
         />
     );
 }

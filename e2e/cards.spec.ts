@@ -39,7 +39,7 @@ test('new cards are revealed in one sequence that ends in the collection', async
     await expect(dialog).toContainText('Hit a home run of 125 feet or more.');
     await dialog.getByRole('button', { name: 'See the collection' }).click();
 
-    await expect(page.getByRole('heading', { name: `${player.displayName}'s cards` })).toBeVisible();
+    await expect(page.getByRole('heading', { name: `${player.firstName}'s cards` })).toBeVisible();
 });
 
 test('closing the reveal records every card as seen', async ({ page, api, openSignedIn }) => {

@@ -82,8 +82,8 @@ test('a blocked player leaves the leaderboard, also offline after a cold start',
 
 test("a block made on another device hides the player in a ballpark's list", async ({ page, api, openSignedIn }) => {
     const ballpark = await api.findBallpark('vermont');
-    const blocked = await createPublicPlayer(api, {}, { ballpark, distanceFt: 447 });
-    const other = await createPublicPlayer(api, {}, { ballpark, distanceFt: 447 });
+    const blocked = await createPublicPlayer(api, {}, { ballpark, gameType: 'practice', distanceFt: 447 });
+    const other = await createPublicPlayer(api, {}, { ballpark, gameType: 'practice', distanceFt: 447 });
     const session = await api.createSession();
     await api.send(session, 'PUT', `/blocks/${blocked.player.id}`);
 

@@ -125,6 +125,6 @@ export function BallparkScreen(): ReactElement {
 
 const styles = StyleSheet.create({
     // Aligns with the title, past the back button.
-    locality: { marginTop: -spacing.md, marginLeft: spacing.xxl },
+    locality: { marginTop: -spacing.sm, marginLeft: spacing.xxl },
     details: { gap: spacing.md, padding: spacing.lg },
 });

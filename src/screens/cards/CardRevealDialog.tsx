@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getFirstName } from '../../components/cards/playerName';
 import { RevealedCard } from '../../components/cards/RevealedCard';
 import { Button, IconButton, Text } from '../../components/common';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -46,7 +47,7 @@ export function CardRevealDialog({ sequence, onClose }: CardRevealDialogProps): 
                                     : 'New card'}
                             </Text>
                             <Text role="heading" variant="display" color="onHeader" align="center">
-                                {`${displayName} earned it!`}
+                                {`${getFirstName(displayName)} earned it!`}
                             </Text>
                         </View>
                         <RevealedCard

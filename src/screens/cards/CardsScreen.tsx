@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatEarnedCount } from '../../components/cards/cardCollection';
 import { getCardHeight } from '../../components/cards/cardLayout';
 import { FlipCard } from '../../components/cards/FlipCard';
+import { getFirstName } from '../../components/cards/playerName';
 import { BackHeader, Chip, OfflineBanner, Screen, Skeleton, Text } from '../../components/common';
 import { COMPACT_FONT_SCALE, radius, spacing } from '../../styles';
 import { type LoadedPlayer, PlayerLoader } from '../profile/PlayerLoader';
@@ -41,7 +42,7 @@ function CardGrid({ player }: { player: LoadedPlayer }): ReactElement {
             header={
                 <BackHeader
                     preserveCase
-                    title={`${displayName}'s cards`}
+                    title={`${getFirstName(displayName)}'s cards`}
                     actions={<Chip label={formatEarnedCount(collection)} />}
                 />
             }

@@ -34,10 +34,7 @@ export function HomeRunContent({ homeRun }: { homeRun: HomeRunDetail }): ReactEl
     );
 
     return (
-        <View style={styles.container}>
-            <View style={styles.toolbar}>
-                <IconButton variant="overlay" icon="arrow-left" label="Back" onPress={navigateBack} />
-            </View>
+        <>
             <ScrollView>
                 <FieldMap
                     animateLine
@@ -45,6 +42,7 @@ export function HomeRunContent({ homeRun }: { homeRun: HomeRunDetail }): ReactEl
                     landing={{ lat: homeRun.landLat, lng: homeRun.landLng }}
                     style={{ height: mapHeight }}
                 />
+                <IconButton variant="overlay" icon="arrow-left" label="Back" onPress={navigateBack} style={styles.back} />
                 {canReport && (
                     <IconButton
                         variant="overlay"
@@ -79,13 +77,12 @@ export function HomeRunContent({ homeRun }: { homeRun: HomeRunDetail }): ReactEl
                 </View>
             </ScrollView>
             {reportSheet}
-        </View>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { flex: 1 },
-    toolbar: { position: 'absolute', zIndex: 1, top: spacing.md, left: spacing.lg },
+    back: { position: 'absolute', top: spacing.md, left: spacing.lg },
     report: { position: 'absolute', top: spacing.md, right: spacing.lg },
     details: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
     ballparkIcon: { width: AVATAR_SIZE, alignItems: 'center' },

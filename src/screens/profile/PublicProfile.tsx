@@ -2,7 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { PagedList, SectionHeader } from '../../components/common';
+import { SectionHeader } from '../../components/common';
+import { HomeRunList } from '../../components/homeRun/HomeRunList';
 import { HomeRunRow } from '../../components/homeRun/HomeRunRow';
 import type { PlayerProfile } from '../../state/api';
 import { useListOlderHomeRunsInfiniteQuery } from '../../state/profile/profileApi';
@@ -45,10 +46,10 @@ export function PublicProfile({ player, profile, onNameHiddenChange }: PublicPro
     return (
         <>
             <View style={styles.overscrollBackdrop} />
-            <PagedList
+            <HomeRunList
                 query={{ ...olderQuery, refetch: player.query.refetch }}
                 items={homeRuns}
-                keyExtractor={({ id }) => id}
+
                 renderItem={({ item, index }) => (
                     <View style={styles.row}>
                         <HomeRunRow list="player" homeRun={item} isFirst={index === 0} isLast={index === homeRuns.length - 1} />

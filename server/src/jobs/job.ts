@@ -7,8 +7,8 @@ export interface Job {
     name: string;
     /** A five-field cron schedule, for a job that also runs periodically. */
     schedule?: string;
-    /** Throwing retries the job with exponential back-off. */
-    run(context: AppContext, payload: unknown): Promise<void>;
+    /** Must be idempotent. Throwing retries the job with exponential back-off. `signal` aborts when the worker shuts down. */
+    run(context: AppContext, payload: unknown, signal: AbortSignal): Promise<void>;
 }
 
 interface JobOptions {
@@ -17,6 +17,7 @@ interface JobOptions {
     maxAttempts?: number;
     /** Replaces a waiting job that has the same key. */
     jobKey?: string;
+    delayS?: number;
 }
 
 /** Called with a transaction, the job exists only if that transaction commits. Payloads hold ids, never personal data. */
@@ -26,6 +27,7 @@ export async function enqueueJob(db: Database, name: string, payload: object = {
             ${name},
             ${JSON.stringify(payload)}::json,
             queue_name => ${options.queueName ?? null},
+            run_at => now() + make_interval(secs => ${options.delayS ?? 0}),
             max_attempts => ${options.maxAttempts ?? null},
             job_key => ${options.jobKey ?? null}
         )`.execute(db);

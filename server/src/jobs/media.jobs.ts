@@ -9,7 +9,10 @@ import type { Job } from './job.ts';
 const payloadSchema = z.object({ mediaId: z.uuid() });
 
 export const mediaJobs: Job[] = [
-    { name: CONVERSION_JOB, run: (context, payload) => convertMedia(context, payloadSchema.parse(payload).mediaId) },
+    {
+        name: CONVERSION_JOB,
+        run: (context, payload, signal) => convertMedia(context, payloadSchema.parse(payload).mediaId, signal),
+    },
     { name: FILE_CLEANUP_JOB, run: (context, payload) => deleteUnreferencedFiles(context, payloadSchema.parse(payload).mediaId) },
     { name: 'expireUnattachedUploads', schedule: '23 * * * *', run: expireUnattachedUploads },
     { name: 'removeStaleTemporaryDirectories', schedule: '29 * * * *', run: removeStaleTemporaryDirectories },

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import { type JobHelpers, Logger, parseCronItems, run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 
 import type { AppContext } from '../context.ts';
 import { startHeartbeats } from './heartbeats.ts';
@@ -22,9 +22,9 @@ function createWorkerLogger({ logger }: AppContext): Logger {
 
 export function getRunnerOptions(context: AppContext): RunnerOptions {
     const tasks = JOBS.map((job) => {
-        async function runTask(payload: unknown): Promise<void> {
+        async function runTask(payload: unknown, { abortSignal }: JobHelpers): Promise<void> {
             try {
-                await job.run(context, payload);
+                await job.run(context, payload, abortSignal);
             } catch (error) {
                 context.logger.error({ job: job.name, error }, 'Job failed');
                 throw new Error(`Job ${job.name} failed`, { cause: error });

@@ -32,10 +32,14 @@ function embedIccProfile(jpeg: Buffer, profile: Buffer): Buffer {
 }
 
 /** Prebuilt sharp reads the header of a HEIC file but has no HEVC decoder. */
-export async function convertHeic(inputPath: string, outputDirectory: string): Promise<ConvertedMedia> {
+export async function convertHeic(inputPath: string, outputDirectory: string, signal: AbortSignal): Promise<ConvertedMedia> {
     const { icc } = await probePhoto(inputPath);
     const decodedPath = path.join(outputDirectory, 'decoded.jpg');
-    await runDecoder(process.execPath, [DECODER_PATH, inputPath, decodedPath], { timeoutMs: TIMEOUT_MS, isLowPriority: true });
+    await runDecoder(process.execPath, [DECODER_PATH, inputPath, decodedPath], {
+        timeoutMs: TIMEOUT_MS,
+        isLowPriority: true,
+        signal,
+    });
     const jpeg = await readFile(decodedPath);
     return convertPhoto(icc ? embedIccProfile(jpeg, icc) : jpeg, outputDirectory);
 }

@@ -10,9 +10,10 @@ const MAX_OUTPUT_BYTES = 8 * 1024 * 1024;
 interface DecoderOptions {
     timeoutMs: number;
     isLowPriority?: boolean;
+    signal?: AbortSignal;
 }
 
-/** False for a failure that a retry can fix: a missing executable, a signal from outside, or a full disk. */
+/** False for a failure that a retry can fix: a missing executable, a shutdown, or a full disk. */
 function isInputError(error: ExecFileException, stderr: string): boolean {
     const isTimeout = error.killed === true;
     if (isTimeout || error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') return true;
@@ -23,10 +24,10 @@ function isInputError(error: ExecFileException, stderr: string): boolean {
 export function runDecoder(
     command: string,
     args: string[],
-    { timeoutMs, isLowPriority = false }: DecoderOptions
+    { timeoutMs, isLowPriority = false, signal }: DecoderOptions
 ): Promise<{ stdout: string; stderr: string }> {
     return new Promise((resolve, reject) => {
-        const options = { timeout: timeoutMs, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES } as const;
+        const options = { timeout: timeoutMs, signal, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES } as const;
         const child = execFile(command, args, options, (error, stdout, stderr) => {
             if (!error) resolve({ stdout, stderr });
             else if (isInputError(error, stderr)) reject(new ApiError('media_corrupt', 'file cannot be decoded', { cause: error }));

@@ -52,20 +52,20 @@ function getEncoderArguments({ videoStreamIndex, audioStreamIndex, isHdr }: Vide
     ].flat();
 }
 
-async function runFfmpeg(inputPath: string, outputArguments: string[]): Promise<void> {
+async function runFfmpeg(inputPath: string, outputArguments: string[], signal: AbortSignal): Promise<void> {
     const args = ['-nostdin', '-threads', `${THREAD_COUNT}`, ...getInputArguments(inputPath), ...outputArguments];
-    await runDecoder('ffmpeg', args, { timeoutMs: TIMEOUT_MS, isLowPriority: true });
+    await runDecoder('ffmpeg', args, { timeoutMs: TIMEOUT_MS, isLowPriority: true, signal });
 }
 
 /** Writes an upright, faststart H.264 file and its poster to `outputDirectory`. ffmpeg applies the rotation to the pixels. */
-export async function convertVideo(inputPath: string, outputDirectory: string): Promise<ConvertedMedia> {
+export async function convertVideo(inputPath: string, outputDirectory: string, signal: AbortSignal): Promise<ConvertedMedia> {
     const contentPath = path.join(outputDirectory, 'content.mp4');
-    await runFfmpeg(inputPath, [...getEncoderArguments(await probeVideo(inputPath)), contentPath]);
+    await runFfmpeg(inputPath, [...getEncoderArguments(await probeVideo(inputPath)), contentPath], signal);
     const { width, height, durationS } = await probeVideo(contentPath);
 
     // The thumbnail filter picks a representative frame of the first 30, which skips a black first frame.
     const framePath = path.join(outputDirectory, 'frame.png');
-    await runFfmpeg(contentPath, ['-vf', 'thumbnail=30', '-frames:v', '1', '-update', '1', framePath]);
+    await runFfmpeg(contentPath, ['-vf', 'thumbnail=30', '-frames:v', '1', '-update', '1', framePath], signal);
     const { thumbnailPath } = await convertPhoto(framePath, outputDirectory);
     return { contentPath, thumbnailPath, width, height, durationS };
 }

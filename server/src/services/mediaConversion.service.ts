@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -19,9 +20,10 @@ export const CONVERSION_JOB = 'convertMedia';
 
 type MediaKind = MediaItem['kind'];
 
-/** One queue per kind converts one file at a time, and keeps photos from waiting behind videos. */
-export function enqueueConversion(db: Database, mediaId: string, kind: MediaKind): Promise<void> {
-    return enqueueJob(db, CONVERSION_JOB, { mediaId }, { queueName: `${kind}Conversion`, jobKey: `${CONVERSION_JOB}:${mediaId}` });
+/** A queue converts one file at a time. Each kind has its own queues, so that photos do not wait behind videos. */
+export function enqueueConversion(db: Database, mediaId: string, kind: MediaKind, queueCount: number): Promise<void> {
+    const queueName = `${kind}Conversion${randomInt(queueCount)}`;
+    return enqueueJob(db, CONVERSION_JOB, { mediaId }, { queueName, jobKey: `${CONVERSION_JOB}:${mediaId}` });
 }
 
 async function findUnconvertedKind(db: Database, mediaId: string): Promise<MediaKind | undefined> {
@@ -39,12 +41,18 @@ async function recordOutcome(db: Database, mediaId: string, outcome: Updateable<
     await db.updateTable('media').set(outcome).where('id', '=', mediaId).where('status', '=', 'uploading').execute();
 }
 
-async function convertOriginal(context: AppContext, mediaId: string, kind: MediaKind, directory: string): Promise<void> {
+async function convertOriginal(
+    context: AppContext,
+    mediaId: string,
+    kind: MediaKind,
+    directory: string,
+    signal: AbortSignal
+): Promise<void> {
     const original = await context.storage.get(getStorageKey(mediaId, 'original'));
     if (!original) throw new ApiError('media_not_found', `The storage has no original file for media ${mediaId}`);
     const inputPath = path.join(directory, 'original');
     await pipeline(original.stream, createWriteStream(inputPath));
-    const converted = await (kind === 'video' ? convertVideo : convertHeic)(inputPath, directory);
+    const converted = await (kind === 'video' ? convertVideo : convertHeic)(inputPath, directory, signal);
     // The row may have been deleted, or converted by another worker, in the meantime.
     if (await findUnconvertedKind(context.db, mediaId)) {
         await recordOutcome(context.db, mediaId, await storeConvertedFiles(context, mediaId, converted));
@@ -52,10 +60,10 @@ async function convertOriginal(context: AppContext, mediaId: string, kind: Media
 }
 
 /** Idempotent. A fault of the file marks the upload as failed; any other error is thrown, so that the job is retried. */
-export async function convertMedia(context: AppContext, mediaId: string): Promise<void> {
+export async function convertMedia(context: AppContext, mediaId: string, signal: AbortSignal): Promise<void> {
     const kind = await findUnconvertedKind(context.db, mediaId);
     try {
-        if (kind) await withTemporaryDirectory((directory) => convertOriginal(context, mediaId, kind, directory));
+        if (kind) await withTemporaryDirectory((directory) => convertOriginal(context, mediaId, kind, directory, signal));
     } catch (error) {
         if (!(error instanceof ApiError) || error.status >= 500) throw error;
         context.logger.warn({ mediaId, failureCode: error.code }, 'Conversion failed');

@@ -1,18 +1,17 @@
 /** The stored files of a media row. A file and a row cannot be written in one transaction, so a delayed job reconciles them. */
 import { stat } from 'node:fs/promises';
 
-import { sql } from 'kysely';
-
 import type { AppContext } from '../context.ts';
+import { enqueueJob } from '../jobs/job.ts';
 import type { ConvertedMedia } from '../media/formats.ts';
 import type { MediaStorage } from '../storage/mediaStorage.ts';
 
 const MEDIA_VARIANTS = ['original', 'content', 'thumbnail'] as const;
-export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
+type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 export const FILE_CLEANUP_JOB = 'deleteUnreferencedMediaFiles';
 /** Longer than any write to the storage, so the job never runs between a write and the commit of its row. */
-const FILE_CLEANUP_DELAY = '30 minutes';
+const FILE_CLEANUP_DELAY_S = 30 * 60;
 
 /** The first two digits of the id spread the files over 256 directories. */
 export function getStorageKey(mediaId: string, variant: MediaVariant): string {
@@ -36,11 +35,8 @@ export async function deleteUnreferencedFiles({ db, storage }: AppContext, media
     else if (media.status === 'ready') await storage.delete(getStorageKey(mediaId, 'original'));
 }
 
-async function scheduleFileCleanup({ db }: AppContext, mediaId: string): Promise<void> {
-    const payload = JSON.stringify({ mediaId });
-    await sql`SELECT graphile_worker.add_job(${FILE_CLEANUP_JOB}, ${payload}::json, run_at => now() + ${FILE_CLEANUP_DELAY}::interval)`.execute(
-        db
-    );
+function scheduleFileCleanup({ db }: AppContext, mediaId: string): Promise<void> {
+    return enqueueJob(db, FILE_CLEANUP_JOB, { mediaId }, { delayS: FILE_CLEANUP_DELAY_S });
 }
 
 export async function storeOriginalFile(context: AppContext, mediaId: string, sourcePath: string): Promise<void> {
@@ -48,7 +44,7 @@ export async function storeOriginalFile(context: AppContext, mediaId: string, so
     await context.storage.put(getStorageKey(mediaId, 'original'), sourcePath);
 }
 
-export interface ReadyColumns extends Pick<ConvertedMedia, 'width' | 'height' | 'durationS'> {
+interface ReadyColumns extends Pick<ConvertedMedia, 'width' | 'height' | 'durationS'> {
     status: 'ready';
     bytes: number;
 }

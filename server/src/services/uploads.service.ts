@@ -70,7 +70,7 @@ async function insertUpload(
         const existingUpload = await findUploadByKey(trx, owner);
         if (existingUpload) return existingUpload;
 
-        if (row.status === 'uploading') await enqueueConversion(trx, row.id, row.kind);
+        if (row.status === 'uploading') await enqueueConversion(trx, row.id, row.kind, context.config.CONVERSION_CONCURRENCY);
         return trx
             .insertInto('media')
             .values({ ...row, ...owner, createdAt: context.getTime() })

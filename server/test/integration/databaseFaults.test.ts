@@ -44,19 +44,24 @@ function startLoad() {
     return { statuses, acknowledgedIds, results };
 }
 
-test.each(['fast', 'immediate'] as const)('a restart of PostgreSQL in %s mode under load loses and duplicates no write', async (mode) => {
-    const { statuses, acknowledgedIds, results } = startLoad();
-    await expect.poll(() => acknowledgedIds.homeRuns.length, { ...POLL_OPTIONS, interval: 5 }).toBeGreaterThanOrEqual(CLIENT_COUNT);
-    await deployment.cluster.stop(mode);
-    await expect.poll(() => [...statuses], POLL_OPTIONS).toContain(503);
-    await deployment.cluster.start();
+test.each(['fast', 'immediate'] as const)(
+    'a restart of PostgreSQL in %s mode under load loses and duplicates no write',
+    async (mode) => {
+        const { statuses, acknowledgedIds, results } = startLoad();
+        await expect
+            .poll(() => acknowledgedIds.homeRuns.length, { ...POLL_OPTIONS, interval: 5 })
+            .toBeGreaterThanOrEqual(CLIENT_COUNT);
+        await deployment.cluster.stop(mode);
+        await expect.poll(() => [...statuses], POLL_OPTIONS).toContain(503);
+        await deployment.cluster.start();
 
-    expect(await results).toEqual(Array(CLIENT_COUNT).fill({ status: 'fulfilled', value: undefined }));
-    await deployment.waitForJobs();
-    expect(await deployment.listIds('homeRuns')).toEqual(acknowledgedIds.homeRuns.sort());
-    expect(await deployment.listIds('media')).toEqual(acknowledgedIds.media.sort());
-    expect(await deployment.listStoredFiles()).toEqual(getExpectedFileNames(acknowledgedIds.media));
-});
+        expect(await results).toEqual(Array(CLIENT_COUNT).fill({ status: 'fulfilled', value: undefined }));
+        await deployment.waitForJobs();
+        expect(await deployment.listIds('homeRuns')).toEqual(acknowledgedIds.homeRuns.sort());
+        expect(await deployment.listIds('media')).toEqual(acknowledgedIds.media.sort());
+        expect(await deployment.listStoredFiles()).toEqual(getExpectedFileNames(acknowledgedIds.media));
+    }
+);
 
 test('without PostgreSQL, a process is live but not ready, and reads get 503', async () => {
     const [first] = deployment.servers;

@@ -1,9 +1,8 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createReviewer } from '../support/factories.ts';
 import { createJpeg, createVideo } from '../support/mediaFixtures.ts';
 import { startUpload } from '../support/partialUpload.ts';
-import { listFileNames } from '../support/uploads.ts';
 import { getExpectedFileNames, useDeployment } from './support/deployment.ts';
 import { POLL_OPTIONS } from './support/serverProcess.ts';
 
@@ -31,7 +30,7 @@ describe('when a process is killed', () => {
             fileSize: jpeg.length,
             idempotencyKey: 'key',
         });
-        await expect.poll(() => listFileNames(deployment.temporaryDirectory), POLL_OPTIONS).toContain('original');
+        await deployment.waitForUploadStart();
         await first.kill();
 
         expect(await upload.outcome).toHaveProperty('error');
@@ -90,4 +89,16 @@ describe('when a process is killed', () => {
         expect(await deployment.listIds('accounts')).toEqual([]);
         expect(await deployment.listStoredFiles()).toEqual([]);
     });
+});
+
+test('a process that is stopped during an upload finishes it and exits with status 0', async () => {
+    const [first] = deployment.servers;
+    const upload = startUpload(first.port, deployment.account, Buffer.concat([await createJpeg()], 100_000));
+    await deployment.waitForUploadStart();
+    const exitCode = first.stop();
+    await vi.waitFor(() => expect(first.request().get('/health/live')).rejects.toThrow('ECONNREFUSED'), POLL_OPTIONS);
+    upload.finish(Buffer.alloc(0));
+
+    expect(await upload.outcome).toMatchObject({ status: 201 });
+    expect(await exitCode).toBe(0);
 });

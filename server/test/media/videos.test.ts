@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 
+import { convertMedia } from '../../src/services/mediaConversion.service.ts';
 import { createAccount } from '../support/factories.ts';
 import { createVideo, LOCATION_TAG, rotateVideo, runFfprobe } from '../support/mediaFixtures.ts';
 import { useTestServer } from '../support/testServer.ts';
@@ -89,6 +90,16 @@ test('the original is not kept', async () => {
 
 test('a recording that ends a few frames after 60 s is accepted', async () => {
     await postMedia(server, account, await createVideo({ durationS: 60.3 })).expect(201);
+});
+
+test('a conversion that a shutdown interrupts is not marked as failed', async () => {
+    const { body } = await postMedia(server, account, await createVideo()).expect(201);
+    await expect(convertMedia(server.context, body.id, AbortSignal.abort())).rejects.toMatchObject({ name: 'AbortError' });
+    await server.runJobs();
+    await server
+        .request(account)
+        .get(`/media/${body.id}`)
+        .expect(200, { ...body, status: 'ready' });
 });
 
 test('a video whose frames cannot be decoded fails and leaves no file', async () => {

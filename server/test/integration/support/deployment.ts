@@ -38,20 +38,22 @@ class Deployment extends TestServer {
     servers: ServerProcess[];
     gatewayRequests: unknown[];
     account: Awaited<ReturnType<typeof createAccount>>;
-    /** Shared by the tests of a file, because it also holds the compilation cache of tsx. */
-    temporaryDirectory: string;
+    private temporaryDirectory: string;
     private homeRunInput: object;
 
     async start() {
+        this.temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'bigfly-deployment-'));
+        onTestFinished(() => rm(this.temporaryDirectory, { recursive: true, force: true }));
         this.gatewayRequests = [];
         const gatewayUrl = await startGateway(this.gatewayRequests);
         const environment = {
             DATABASE_URL: this.cluster.getDatabaseUrl(randomUUID()),
             PUBLIC_URL: 'https://bigfly.test',
             HMAC_SECRET: 'test-secret-test-secret-test-secret',
-            MEDIA_DIRECTORY: path.join(this.temporaryDirectory, randomUUID()),
+            MEDIA_DIRECTORY: path.join(this.temporaryDirectory, 'media'),
             // An empty value overrides server/.env and counts as unset.
             S3_BUCKET: '',
+            TRUSTED_PROXY_COUNT: '0',
             RUN_WORKER: 'true',
             TMPDIR: this.temporaryDirectory,
             LOG_LEVEL: 'silent',
@@ -92,6 +94,11 @@ class Deployment extends TestServer {
 
     listStoredFiles() {
         return listFileNames(this.context.config.MEDIA_DIRECTORY);
+    }
+
+    /** Resolves once a server has begun to write an upload to its temporary directory. */
+    async waitForUploadStart() {
+        await expect.poll(() => listFileNames(this.temporaryDirectory), POLL_OPTIONS).toContain('original');
     }
 
     /** Makes each `event` on `table` wait until `resume`, so that a fault can be injected at exactly that statement. */
@@ -146,11 +153,9 @@ class Deployment extends TestServer {
 export function useDeployment() {
     const deployment = new Deployment();
     beforeAll(async () => {
-        deployment.temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'bigfly-deployment-'));
         deployment.cluster = await createPostgresCluster();
     });
     afterAll(() => deployment.cluster.destroy());
-    afterAll(() => rm(deployment.temporaryDirectory, { recursive: true, force: true }));
     beforeEach(() => deployment.start());
     return deployment;
 }

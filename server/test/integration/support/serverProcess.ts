@@ -34,7 +34,13 @@ export async function startServerProcess(name: string, environment: NodeJS.Proce
         await exit;
     }
 
+    /** Resolves to the exit code after a graceful shutdown. */
+    async function stop() {
+        child.kill('SIGTERM');
+        return (await exit)[0];
+    }
+
     onTestFinished(kill);
     await vi.waitFor(() => request().get('/health/ready').expect(200), POLL_OPTIONS);
-    return { name, port, request, kill, isRunning: () => child.exitCode === null && child.signalCode === null };
+    return { name, port, request, kill, stop, isRunning: () => child.exitCode === null && child.signalCode === null };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Dialog, Portal } from 'react-native-paper';
 
 import { radius, spacing } from '../styles';
@@ -15,7 +15,8 @@ export function DateDialog({ onConfirm, onDismiss, children }: DateDialogProps):
     return (
         <Portal>
             <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-                {children}
+                {/* Dialog overwrites the style of its first child. */}
+                <View>{children}</View>
                 <Dialog.Actions>
                     <Button onPress={onDismiss} contentStyle={styles.button}>
                         Cancel

@@ -29,7 +29,8 @@ scene('pins-plate-too-far', async ({ page, api, openSignedIn, capture }) => {
     await page.getByRole('button', { name: 'Reset pins' }).click();
     await page.getByRole('button', { name: 'Zoom out' }).click();
     await page.getByRole('button', { name: 'Zoom out' }).click();
-    await tapMap(page, -150, -60);
+    await page.getByRole('button', { name: 'Zoom out' }).click();
+    await tapMap(page, -150, 0);
     await expect(page.getByRole('button', { name: 'Add this field' })).toBeVisible();
 });
 

@@ -1,9 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getStageCamera } from '../../src/components/map/pins/pinCamera';
 import { FEET_PER_METER } from '../../src/domain';
+import { getMetersPerPoint } from '../../src/utils/mapProjection';
 
-const PLATE_BELOW_CENTER_POINTS = 70;
-const PROBE_POINTS = 200;
+const SAMPLE_PLATE = { lat: 35, lng: -95 };
 
 export function getPinDistance(page: Page): Locator {
     return page.getByTestId('pin-distance');
@@ -13,10 +14,16 @@ export async function readDistanceFt(page: Page): Promise<number> {
     return parseInt(await getPinDistance(page).innerText(), 10);
 }
 
-export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+async function getBox(locator: Locator) {
+    await expect(locator).toBeVisible();
     const box = await locator.boundingBox();
     if (!box) throw new Error(`${locator.toString()} has no bounding box`);
-    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    return box;
+}
+
+export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+    const { x, y, width, height } = await getBox(locator);
+    return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Taps the map `x` points right of and `y` points below its center. */
@@ -25,21 +32,19 @@ export async function tapMap(page: Page, x: number, y: number): Promise<void> {
     await page.mouse.click(center.x + x, center.y + y);
 }
 
-/** Clears any pins, then places home plate and a landing pin `distanceM` north of it, by taps and nudges. */
+/** Clears any pins, then places home plate and a landing pin `distanceM` north of it, by a tap and nudges. */
 export async function placePins(page: Page, distanceM: number): Promise<void> {
     const targetFt = Math.round(distanceM * FEET_PER_METER);
     const resetButton = page.getByRole('button', { name: 'Reset pins' });
-    await page.getByRole('button', { name: 'Zoom out' }).click();
     if (await resetButton.isEnabled()) await resetButton.click();
-    await tapMap(page, 0, PLATE_BELOW_CENTER_POINTS);
+    await page.getByRole('button', { name: 'Drop a pin at the center' }).click();
     await page.getByRole('button', { name: 'Confirm home plate' }).click();
+    await page.getByRole('button', { name: 'Zoom out' }).click();
 
-    // The scale depends on the size of the map, so a first tap measures it.
-    await tapMap(page, 0, PLATE_BELOW_CENTER_POINTS - PROBE_POINTS);
-    const feetPerPoint = (await readDistanceFt(page)) / PROBE_POINTS;
-    await page.getByRole('button', { name: 'Undo' }).click();
-    await expect(getPinDistance(page)).toBeHidden();
-    await tapMap(page, 0, PLATE_BELOW_CENTER_POINTS - targetFt / feetPerPoint);
+    // Home plate is now at the center, one zoom level out from a view whose scale depends only on the size of the map.
+    const progress = { pins: { plate: SAMPLE_PLATE, landing: null }, activePin: 'landing' } as const;
+    const camera = getStageCamera(progress, SAMPLE_PLATE, await getBox(page.getByTestId('pin-map')));
+    await tapMap(page, 0, -distanceM / getMetersPerPoint({ ...camera, zoom: camera.zoom - 1 }));
 
     const missingFt = targetFt - (await readDistanceFt(page));
     const nudgeButton = page.getByRole('button', { name: `Move landing spot 1 foot ${missingFt > 0 ? 'north' : 'south'}` });

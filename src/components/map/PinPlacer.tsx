@@ -53,7 +53,6 @@ export function PinPlacer({ ballpark, rankPreview, nextLabel, onNext, onAddField
 
     function selectPin(pin: PinName): void {
         dispatch({ type: 'select', pin });
-        if (plate && pin === 'landing' && !landing) mapRef.current?.showOutfield(pins);
     }
 
     function dropPlatePin(): void {
@@ -61,9 +60,7 @@ export function PinPlacer({ ballpark, rankPreview, nextLabel, onNext, onAddField
     }
 
     function dropLandingPin(origin: Position): void {
-        const position = movePosition(origin, getOutfieldBearing(origin, ballpark), DEFAULT_LANDING_FT);
-        movePin('landing', position);
-        mapRef.current?.showPins({ plate: origin, landing: position });
+        movePin('landing', movePosition(origin, getOutfieldBearing(origin, ballpark), DEFAULT_LANDING_FT));
     }
 
     // The button also places each pin, so the whole step works without a gesture.

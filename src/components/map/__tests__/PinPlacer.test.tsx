@@ -142,6 +142,25 @@ test('a suggested home plate only needs confirming', () => {
     expect(getDistance()).toHaveAccessibleName('280 feet');
 });
 
+test('the camera closes in on a new home plate', () => {
+    renderPinPlacer(NO_PINS);
+    fireEvent.press(screen.getByTestId('satellite'), PLATE);
+    expect(screen.getByTestId('satellite').props.targetCamera).toEqual({ center: PLATE, zoom: 19.5 });
+});
+
+test('the camera frames a new landing pin at under one foot per point', () => {
+    renderPinPlacer({ ...NO_PINS, plate: PLATE });
+    fireEvent.press(screen.getByTestId('satellite'), createPins(280).landing);
+    expect(getMetersPerPoint(screen.getByTestId('satellite').props.targetCamera) * FEET_PER_METER).toBeLessThan(1);
+});
+
+test('the camera stays still while a pin is adjusted', () => {
+    renderPinPlacer(createPins(250));
+    const { targetCamera } = screen.getByTestId('satellite').props;
+    fireEvent.press(screen.getByTestId('satellite'), createPins(280).landing);
+    expect(screen.getByTestId('satellite').props.targetCamera).toBe(targetCamera);
+});
+
 test('the grid is suggested when imagery does not load', () => {
     renderPinPlacer(NO_PINS);
     act(() => jest.advanceTimersByTime(10_000));

@@ -1,4 +1,4 @@
-import { type Dispatch, type ReactElement, type Ref, useImperativeHandle } from 'react';
+import { type Dispatch, type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
 import type { MapSize } from '../../../adapters';
@@ -7,18 +7,15 @@ import { COMPACT_FONT_SCALE, createThemedStyles, MIN_TOUCH_TARGET, radius, spaci
 import { Icon, IconButton, Text, Touchable } from '../../common';
 import { CameraButtons } from '../CameraButtons';
 import { useMapCamera } from '../useMapCamera';
-import { getOverviewCamera } from './pinCamera';
+import { getPinStage, getStageCamera } from './pinCamera';
 import { PinHandle } from './PinHandle';
-import type { PinAction, PinName, Pins, PinState } from './pinState';
+import type { PinAction, PinName, PinState } from './pinState';
 import { PinSurface } from './PinSurface';
 
 const PIN_NAMES: PinName[] = ['plate', 'landing'];
 
 export interface PinMapHandle {
     getCenter(): Position;
-    showPins(pins: Pins): void;
-    /** Zooms out to `pins` if the user has zoomed in too far to see an outfield. */
-    showOutfield(pins: Pins): void;
     setSurface(surface: PinSource): void;
 }
 
@@ -35,12 +32,20 @@ interface PinMapProps {
 export function PinMap({ ref, size, state, ballpark, dispatch, onMove, onLoad }: PinMapProps): ReactElement {
     const styles = useStyles();
     const { pins, activePin } = state;
-    const { camera, targetCamera, moveCamera, recordCamera } = useMapCamera(() => getOverviewCamera(pins, ballpark, size));
+    const { camera, targetCamera, moveCamera, recordCamera } = useMapCamera(() => getStageCamera(state, ballpark, size));
     const viewport = { camera, size };
     const isGrid = state.surface === 'grid';
 
-    function showPins(visiblePins: Pins): void {
-        moveCamera(getOverviewCamera(visiblePins, ballpark, size));
+    function fitStage(): void {
+        moveCamera(getStageCamera(state, ballpark, size));
+    }
+
+    const stage = getPinStage(state);
+    const [fittedStage, setFittedStage] = useState(stage);
+    if (stage !== fittedStage) {
+        setFittedStage(stage);
+        // Clearing the pins keeps the view: the user may have searched a large complex for this field.
+        if (stage !== 'findPlate') fitStage();
     }
 
     function setSurface(surface: PinSource): void {
@@ -49,15 +54,7 @@ export function PinMap({ ref, size, state, ballpark, dispatch, onMove, onLoad }:
         dispatch({ type: 'setSurface', surface });
     }
 
-    useImperativeHandle(ref, () => ({
-        getCenter: () => camera.center,
-        showPins,
-        showOutfield(visiblePins) {
-            const ballparkZoom = getOverviewCamera({ plate: null, landing: null }, ballpark, size).zoom;
-            if (camera.zoom > ballparkZoom + 0.5) showPins(visiblePins);
-        },
-        setSurface,
-    }));
+    useImperativeHandle(ref, () => ({ getCenter: () => camera.center, setSurface }));
 
     return (
         <>
@@ -113,7 +110,7 @@ export function PinMap({ ref, size, state, ballpark, dispatch, onMove, onLoad }:
                     {isGrid ? 'Satellite' : 'Grid'}
                 </Text>
             </Touchable>
-            <CameraButtons viewport={viewport} zoomTarget={pins[activePin]} onMove={moveCamera} onRecenter={() => showPins(pins)} />
+            <CameraButtons viewport={viewport} zoomTarget={pins[activePin]} onMove={moveCamera} onRecenter={fitStage} />
         </>
     );
 }

@@ -72,7 +72,7 @@ test.describe('Add Player', () => {
         await expect(page.getByRole('heading', { name: 'Add your first player.' })).toBeVisible();
     });
 
-    test('creates one player when the first response is lost', async ({ page }) => {
+    test('creates one player, with later edits, when the first response is lost', async ({ page }) => {
         await fillPlayerForm(page);
         const dropResponse = async (route) => {
             await route.fetch();
@@ -82,11 +82,12 @@ test.describe('Add Player', () => {
 
         await page.getByRole('button', { name: 'Save player' }).click();
         await expect(page.getByRole('alert')).toContainText("We can't reach Big Fly.");
+        await page.getByLabel('First name').fill('Samuel');
         await page.getByRole('button', { name: 'Save player' }).click();
         await expect(page).toHaveURL('/my-players');
         await page.reload();
 
-        await expect(page.getByRole('heading', { name: 'Sam Rivera' })).toHaveCount(1);
+        await expect(page.getByRole('heading', { name: 'Rivera' })).toHaveText(['Samuel Rivera']);
     });
 });
 

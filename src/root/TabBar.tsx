@@ -63,6 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    wideTab: { minWidth: 80 },
+    wideTab: { minWidth: 82 },
     label: { fontSize: 11 },
 }));

@@ -72,6 +72,7 @@ const ERROR_TEXTS: Record<ApiErrorCode, string> = {
     witness_link_expired: 'That link has expired.',
     witness_is_owner: "Your witness must be someone else. That's your own number.",
 
+    block_limit_reached: "You've blocked as many players as you can. Unblock one in Account first.",
     own_content: "You can't do that for your own players.",
     invalid_status_transition: 'Someone has already decided on this.',
     stale_revision: 'This changed while you were looking at it. Check it again.',

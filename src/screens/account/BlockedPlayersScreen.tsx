@@ -56,7 +56,7 @@ export function BlockedPlayersScreen(): ReactElement {
         <EmptyState
             artwork={<EmptyArtwork name="shield" />}
             title="No one is blocked"
-            message="Block a player from their profile and you won't see their home runs. They aren't told."
+            message="To stop seeing a player, tap the flag on their profile or home run and choose Block."
             action={{ label: 'Go to Leaderboards', onPress: () => router.dismissTo('/') }}
         />
     );

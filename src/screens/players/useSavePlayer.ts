@@ -12,7 +12,7 @@ export function useSavePlayer(player: OwnPlayer | undefined): (values: PlayerFor
     // One key per form, so that a retry after a lost response cannot add the player twice.
     const [idempotencyKey] = useState(() => system.createId());
 
-    return ({ firstName, lastName, bornAfterMay1, homeState, divisionOverride, ...values }) => {
+    return async ({ firstName, lastName, bornAfterMay1, homeState, divisionOverride, ...values }) => {
         const fields = { firstName, lastName, bornAfterMay1, homeState, divisionOverride };
         const birthYear = Number(values.birthYear);
 
@@ -21,6 +21,11 @@ export function useSavePlayer(player: OwnPlayer | undefined): (values: PlayerFor
             return updatePlayer({ id: player.id, playerUpdate }).unwrap();
         }
         const playerInput = { ...fields, birthYear, consentConfirmed: true } as const;
-        return createPlayer({ 'idempotency-key': idempotencyKey, playerInput }).unwrap();
+        const createdPlayer = await createPlayer({ 'idempotency-key': idempotencyKey, playerInput }).unwrap();
+
+        // A retry returns the player of the first attempt, without the edits made since.
+        const playerUpdate = { ...fields, birthYear };
+        const isCurrent = Object.entries(playerUpdate).every(([name, value]) => createdPlayer[name as keyof OwnPlayer] === value);
+        return isCurrent ? createdPlayer : updatePlayer({ id: createdPlayer.id, playerUpdate }).unwrap();
     };
 }

@@ -8,7 +8,6 @@ export { ChoiceCards } from './ChoiceCards';
 export { ConfirmProvider, useConfirm } from './ConfirmProvider';
 export { Distance } from './Distance';
 export { EmptyState } from './EmptyState';
-export { ErrorState } from './ErrorState';
 export { Field, InlineError } from './Field';
 export { BackHeader, TabHeader } from './Headers';
 export { Icon, type IconName } from './Icon';

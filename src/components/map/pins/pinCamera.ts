@@ -11,6 +11,9 @@ const MAX_FIT_ZOOM = 19.5;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 // Clears the buttons at the sides of the map.
 const PIN_INSETS = { top: 76, right: 80, bottom: 40, left: 80 };
+// A short map cannot spare the top row, so the pins stay left of the grid switch instead.
+const SHORT_MAP_PIN_INSETS = { top: 28, right: 120, bottom: 32, left: 80 };
+const SHORT_MAP_HEIGHT = 320;
 
 type PinProgress = Pick<PinState, 'pins' | 'activePin'>;
 
@@ -25,7 +28,9 @@ export function getPinStage({ pins, activePin }: PinProgress): PinStage {
 /** The closest view that suits the stage. The field's direction is unknown until the landing pin is placed. */
 export function getStageCamera({ pins: { plate, landing }, activePin }: PinProgress, ballpark: Position, size: MapSize): MapCamera {
     if (!plate) return fitCamera(getSurroundings(ballpark, BALLPARK_VIEW_RADIUS_FT), size, NO_INSETS, MAX_FIT_ZOOM);
-    if (landing) return fitCamera([plate, landing], size, PIN_INSETS, MAX_FIT_ZOOM);
+    if (landing) {
+        return fitCamera([plate, landing], size, size.height < SHORT_MAP_HEIGHT ? SHORT_MAP_PIN_INSETS : PIN_INSETS, MAX_FIT_ZOOM);
+    }
     if (activePin === 'plate') return { center: plate, zoom: PLATE_ZOOM };
     return fitCamera(getSurroundings(plate, OUTFIELD_VIEW_RADIUS_FT), size, NO_INSETS, MAX_FIT_ZOOM);
 }

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 import { type Colors, darkColors, darkTones, lightColors, lightTones, type ToneColors } from './colors';
 import { fontFamilies } from './typography';
@@ -7,14 +7,18 @@ export type AppTheme = MD3Theme & { colors: Colors; tones: ToneColors };
 
 const paperFonts = configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 } });
 
-/** Maps the app's tokens onto the Material 3 roles that Paper's components read. */
-function createTheme(base: MD3Theme, colors: Colors, tones: ToneColors): AppTheme {
+/**
+ * Maps the app's tokens onto the Material 3 roles that Paper's components read. Both schemes extend `DefaultTheme`:
+ * Paper's Babel plugin cannot rewrite an import of `MD3DarkTheme`, which would bundle every component.
+ */
+function createTheme(dark: boolean, colors: Colors, tones: ToneColors): AppTheme {
     return {
-        ...base,
+        ...DefaultTheme,
+        dark,
         fonts: paperFonts,
         tones,
         colors: {
-            ...base.colors,
+            ...DefaultTheme.colors,
             ...colors,
             primary: colors.selected,
             onPrimary: colors.onSelected,
@@ -24,6 +28,8 @@ function createTheme(base: MD3Theme, colors: Colors, tones: ToneColors): AppThem
             onSurface: colors.text,
             surfaceVariant: colors.surfaceMuted,
             onSurfaceVariant: colors.textMuted,
+            surfaceDisabled: colors.skeleton,
+            onSurfaceDisabled: colors.textMuted,
             outlineVariant: colors.outline,
             inverseSurface: colors.headerControl,
             inverseOnSurface: colors.onHeader,
@@ -42,8 +48,8 @@ function createTheme(base: MD3Theme, colors: Colors, tones: ToneColors): AppThem
     };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors, lightTones);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors, darkTones);
+export const lightTheme = createTheme(false, lightColors, lightTones);
+export const darkTheme = createTheme(true, darkColors, darkTones);
 
 export function useAppTheme(): AppTheme {
     return useTheme<AppTheme>();

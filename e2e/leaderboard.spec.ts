@@ -85,6 +85,17 @@ test('going back from a home run keeps the filters and the scroll position', asy
     await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
 });
 
+test('the number of mounted rows is still bounded after going back', async ({ page }) => {
+    await mockLeaderboard(page, 2000);
+    await page.goto('/');
+    await (await scrollToRank(page, 120, 500)).click();
+
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(page.getByRole('button', { name: 'Rank 120,' })).toBeInViewport();
+    await expect.poll(() => getRows(page).count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+});
+
 test('a cold start without a connection shows the last leaderboard viewed, with its time', async ({ page }) => {
     await page.goto('/');
     await page.getByRole('radio', { name: '11U' }).click();

@@ -11,7 +11,7 @@ import { CardFront } from './CardFront';
 import { FaceDownCard } from './FaceDownCard';
 import { FlipView } from './FlipView';
 
-const FACE_DOWN_DURATION_MS = 650;
+export const FACE_DOWN_DURATION_MS = 650;
 const BURST_SIZE_RATIO = 2.6;
 const BURST_GRADIENT_ID = 'revealBurst';
 const RAYS_PATH = createRaysPath([100, 100, 100], 20);

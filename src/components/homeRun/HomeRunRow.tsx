@@ -26,28 +26,17 @@ function RankBadge({ rank }: { rank: number }): ReactElement {
     );
 }
 
-/** The subtitle of a home run. A long `lead` is truncated so that `trail` stays visible. */
-export function HomeRunSubtitle({
-    lead,
-    trail,
-    color,
-}: {
-    lead: string;
-    trail: string;
-    color: 'textMuted' | 'onHeaderMuted';
-}): ReactElement {
+/** A long `text` is truncated so that `state` stays visible. Large system text wraps instead. */
+function Subtitle({ text, state }: { text: string; state?: string }): ReactElement {
     const styles = useStyles();
     const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
 
-    if (isTextLarge) {
-        return <Text variant="caption" color={color}>{`${lead} · ${trail}`}</Text>;
-    }
     return (
-        <View style={styles.line}>
-            <Text variant="caption" color={color} numberOfLines={1} style={styles.shrink}>
-                {lead}
+        <View style={[styles.line, isTextLarge && styles.wrap]}>
+            <Text variant="caption" color="textMuted" numberOfLines={isTextLarge ? undefined : 1} style={styles.shrink}>
+                {text}
             </Text>
-            <Text variant="caption" color={color} style={styles.trail}>{`\u00A0· ${trail}`}</Text>
+            {!!state && <Text variant="caption" color="textMuted" style={styles.state}>{`\u00A0· ${state}`}</Text>}
         </View>
     );
 }
@@ -64,9 +53,8 @@ interface HomeRunRowProps {
 
 export const HomeRunRow = memo(function HomeRunRow({ homeRun, list, rank, isFirst, isLast }: HomeRunRowProps): ReactElement {
     const styles = useStyles();
-    const { id, ballpark, displayName, distanceFt, division, gameType, verified } = homeRun;
+    const { id, ballpark, date, displayName, distanceFt, division, gameType, verified } = homeRun;
     const board = `${division} ${GAME_TYPE_LABELS[gameType].toLowerCase()}`;
-    const date = formatDate(homeRun.date);
 
     return (
         <Touchable
@@ -83,13 +71,17 @@ export const HomeRunRow = memo(function HomeRunRow({ homeRun, list, rank, isFirs
                     </Text>
                     {verified && <VerifiedBadge />}
                 </View>
-                <HomeRunSubtitle
-                    color="textMuted"
-                    lead={list === 'leaderboard' ? ballpark.name : board}
-                    trail={list === 'ballpark' ? date : `${ballpark.state} · ${date}`}
+                <Subtitle
+                    text={list === 'leaderboard' ? ballpark.name : board}
+                    state={list === 'ballpark' ? undefined : ballpark.state}
                 />
             </View>
-            <Distance feet={distanceFt} size="sm" />
+            <View style={styles.result}>
+                <Distance feet={distanceFt} size="sm" />
+                <Text variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.date}>
+                    {formatDate(date)}
+                </Text>
+            </View>
         </Touchable>
     );
 });
@@ -117,5 +109,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     line: { flexDirection: 'row', alignItems: 'center' },
     title: { gap: spacing.xs },
     shrink: { flexShrink: 1 },
-    trail: { flexShrink: 0 },
+    wrap: { flexWrap: 'wrap' },
+    state: { flexShrink: 0 },
+    result: { alignItems: 'flex-end', marginTop: -spacing.xs },
+    date: { marginTop: -spacing.xs, fontSize: 12 },
 }));

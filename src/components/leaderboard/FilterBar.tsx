@@ -7,7 +7,7 @@ import { spacing } from '../../styles';
 import { GAME_TYPE_LABELS } from '../../utils/format';
 import { SegmentedControl, StatePicker } from '../common';
 
-const MIN_ROW_WINDOW_WIDTH = 360;
+const MIN_ROW_WINDOW_WIDTH = 375;
 
 const GAME_OPTIONS = GAME_TYPES.map((value) => ({ value, label: GAME_TYPE_LABELS[value] }));
 const SORT_OPTIONS = [

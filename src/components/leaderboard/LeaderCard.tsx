@@ -8,8 +8,9 @@ import { createThemedStyles, radius, spacing } from '../../styles';
 import { formatDate } from '../../utils/format';
 import { DistanceDiagram } from '../artwork/DistanceDiagram';
 import { Distance, Icon, Text, Touchable, VerifiedBadge } from '../common';
-import { HomeRunSubtitle } from '../homeRun/HomeRunRow';
 import { describeHomeRun } from '../homeRun/homeRunText';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 interface LeaderCardProps {
     entry: LeaderboardEntry;
@@ -42,7 +43,11 @@ export function LeaderCard({ entry, state }: LeaderCardProps): ReactElement {
                     </Text>
                     {verified && <VerifiedBadge onHeader />}
                 </View>
-                <HomeRunSubtitle color="onHeaderMuted" lead={ballpark.name} trail={`${ballpark.state} · ${formatDate(date)}`} />
+                <Text
+                    variant="caption"
+                    color="onHeaderMuted"
+                    numberOfLines={3}
+                >{`${ballpark.name} · ${ballpark.state} · ${formatDate(date).replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
             </View>
             <View style={styles.diagram}>
                 <DistanceDiagram distanceFt={distanceFt} style={StyleSheet.absoluteFill} />

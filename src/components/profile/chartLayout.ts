@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-export interface ChartEntry {
+interface ChartEntry {
     /** `YYYY-MM-DD` */
     date: string;
     distanceFt: number;
@@ -20,9 +20,9 @@ export interface ChartLayout {
     dateTicks: { label: string; xRatio: number }[];
 }
 
-const TICK_STEPS_FT = [10, 25, 50, 100];
-const LARGEST_TICK_STEP_FT = 150;
-const MAX_TICK_INTERVAL_COUNT = 3;
+const TICK_STEPS_FT = [10, 25, 50];
+const LARGEST_TICK_STEP_FT = 100;
+const MAX_TICK_INTERVAL_COUNT = 4;
 const MONTH_LABEL_MIN_DAY_COUNT = 300;
 
 function getDailyBests(entries: ChartEntry[]): ChartEntry[] {

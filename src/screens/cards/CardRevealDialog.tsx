@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getFirstName } from '../../components/cards/playerName';
-import { RevealedCard } from '../../components/cards/RevealedCard';
+import { FACE_DOWN_DURATION_MS, RevealedCard } from '../../components/cards/RevealedCard';
 import { Button, IconButton, Text } from '../../components/common';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, spacing } from '../../styles';
@@ -56,14 +57,14 @@ export function CardRevealDialog({ sequence, onClose }: CardRevealDialogProps): 
                             width={Math.min(width * 0.62, height * 0.31)}
                             playerName={displayName}
                         />
-                        <View style={styles.caption}>
+                        <Animated.View key={stepIndex} entering={FadeIn.delay(FACE_DOWN_DURATION_MS)} style={styles.caption}>
                             <Text variant="title" color="onHeader" align="center" uppercase>
                                 {`${card.title} · ${card.tier}`}
                             </Text>
                             <Text color="onHeaderMuted" align="center">
                                 {card.requirement}
                             </Text>
-                        </View>
+                        </Animated.View>
                     </ScrollView>
                     <IconButton
                         variant="header"

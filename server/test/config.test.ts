@@ -8,6 +8,7 @@ const ENVIRONMENT = {
     PUBLIC_URL: 'https://bigfly.test/',
     HMAC_SECRET: 'test-secret-test-secret-test-secret',
     TRUSTED_PROXY_COUNT: '1',
+    OPERATOR_EMAIL: 'help@bigfly.test',
     SMS_GATEWAY_URL: 'https://sms.test/send',
     SMS_GATEWAY_TOKEN: 'token',
     PUSH_GATEWAY_URL: 'https://push.test/api/push',

@@ -60,12 +60,20 @@ const gatewayUrlSchema = httpUrlSchema.refine(
     'must not contain a user name or password'
 );
 
+function isPublicDeployment({ PUBLIC_URL }: Config): boolean {
+    return PUBLIC_URL.startsWith('https:');
+}
+
 export const productionConfigSchema = configSchema
     .safeExtend({ SMS_GATEWAY_URL: gatewayUrlSchema, SMS_GATEWAY_TOKEN: z.string(), PUSH_GATEWAY_URL: gatewayUrlSchema })
     // The server speaks only HTTP. Behind an undeclared proxy, every user would share the rate limits of one address.
     .refine(
-        (config) => config.TRUSTED_PROXY_COUNT !== undefined || !config.PUBLIC_URL.startsWith('https:'),
+        (config) => !isPublicDeployment(config) || config.TRUSTED_PROXY_COUNT !== undefined,
         'An https PUBLIC_URL requires TRUSTED_PROXY_COUNT, the number of proxies in front of this server'
+    )
+    .refine(
+        (config) => !isPublicDeployment(config) || config.OPERATOR_EMAIL !== undefined,
+        'An https PUBLIC_URL requires OPERATOR_EMAIL, the contact on the child safety and privacy pages'
     );
 
 export type Config = z.infer<typeof configSchema>;

@@ -5,13 +5,13 @@ import type { AppContext } from '../context.ts';
 /** Lets iOS and Android open shared links in the app. A file is served only once its variables are set. */
 export function registerAppLinkRoutes(router: Router, { config }: AppContext): void {
     const { APPLE_TEAM_ID, IOS_BUNDLE_IDENTIFIER, ANDROID_PACKAGE, ANDROID_CERTIFICATE_FINGERPRINTS } = config;
-    if (APPLE_TEAM_ID && IOS_BUNDLE_IDENTIFIER) {
+    if (APPLE_TEAM_ID) {
         const components = [{ '/': '/h/*/image.jpg', exclude: true }, { '/': '/h/*' }];
         router.get('/.well-known/apple-app-site-association', (_request, response) => {
             response.json({ applinks: { details: [{ appIDs: [`${APPLE_TEAM_ID}.${IOS_BUNDLE_IDENTIFIER}`], components }] } });
         });
     }
-    if (ANDROID_PACKAGE && ANDROID_CERTIFICATE_FINGERPRINTS) {
+    if (ANDROID_CERTIFICATE_FINGERPRINTS) {
         const target = {
             namespace: 'android_app',
             package_name: ANDROID_PACKAGE,

@@ -54,6 +54,7 @@ class Deployment extends TestServer {
             // An empty value overrides server/.env and counts as unset.
             S3_BUCKET: '',
             TRUSTED_PROXY_COUNT: '0',
+            OPERATOR_EMAIL: 'help@bigfly.test',
             RUN_WORKER: 'true',
             TMPDIR: this.temporaryDirectory,
             LOG_LEVEL: 'silent',

@@ -5,7 +5,7 @@ import { ApiError } from '../errors.ts';
 import type { Config } from './config.ts';
 
 /** Messages of database and API errors can quote user data, so only their codes and stack frames are logged. */
-export function serializeError(error: unknown): Record<string, unknown> {
+function serializeError(error: unknown): Record<string, unknown> {
     if (!(error instanceof Error)) return { type: typeof error };
     const mayQuoteUserData = error instanceof pg.DatabaseError || error instanceof ApiError;
     return {

@@ -24,7 +24,7 @@ const accountUpdateSchema = z
     .partial()
     .meta({ id: 'AccountUpdate' });
 
-export const signInCodeSchema = z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
+const signInCodeSchema = z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
 
 export type Account = z.infer<typeof accountSchema>;
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;

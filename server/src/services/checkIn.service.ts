@@ -56,11 +56,11 @@ export function getRemainingCheckIn(previous: HomeRunRow, site: CheckInSite): Ch
 
 /** A home run that already has a check-in keeps it, so a repeated request changes nothing. */
 export function addCheckIn({ db, getTime }: AppContext, accountId: string, homeRunId: string, checkIn: CheckIn): Promise<void> {
-    return db.transaction().execute(async (trx) => {
-        const homeRun = await lockActiveHomeRun(trx, accountId, homeRunId);
+    return db.transaction().execute(async (transaction) => {
+        const homeRun = await lockActiveHomeRun(transaction, accountId, homeRunId);
         if (homeRun.checkInAt !== null) return;
-        const { timeZone } = await getVisibleBallpark(trx, homeRun.ballparkId, accountId);
-        await trx
+        const { timeZone } = await getVisibleBallpark(transaction, homeRun.ballparkId, accountId);
+        await transaction
             .updateTable('homeRuns')
             .set(validateCheckIn(checkIn, homeRun, timeZone, getTime()))
             .where('id', '=', homeRunId)

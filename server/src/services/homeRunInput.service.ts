@@ -70,12 +70,12 @@ function validateDate(date: string, today: string, birthYear: number): void {
  * `previous` is the home run being edited or replaced, whose check-in and witness remain where they still apply.
  */
 export async function validateHomeRunInput(
-    trx: DatabaseTransaction,
+    transaction: DatabaseTransaction,
     input: HomeRunInput,
     { accountId, now, previous }: { accountId: string; now: Date; previous: HomeRunRow | undefined }
 ): Promise<HomeRunColumns> {
     const { playerId, ballparkId, date, gameType, plateLat, plateLng, landLat, landLng, checkIn } = input;
-    const player = await trx
+    const player = await transaction
         .selectFrom('players')
         .select(['birthYear', 'bornAfterMay1', 'divisionOverride', 'hiddenAt'])
         .where('id', '=', playerId)
@@ -83,7 +83,7 @@ export async function validateHomeRunInput(
         .where('deletedAt', 'is', null)
         .executeTakeFirst();
     if (!player) throw new ApiError('player_not_found', `The account has no player with id ${playerId}`);
-    const ballpark = await getVisibleBallpark(trx, ballparkId, accountId);
+    const ballpark = await getVisibleBallpark(transaction, ballparkId, accountId);
     validateDate(date, getLocalDate(now, ballpark.timeZone), player.birthYear);
     const distanceFt = measureDistanceFt(input, ballpark);
 

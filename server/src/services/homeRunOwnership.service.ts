@@ -15,27 +15,31 @@ export function isActiveStatus(status: HomeRunStatus): boolean {
 
 /** Checks the owner before it locks, so that an id in a request cannot lock the rows of another account. */
 export async function lockOwnHomeRunIfPresent(
-    trx: DatabaseTransaction,
+    transaction: DatabaseTransaction,
     accountId: string,
     homeRunId: string
 ): Promise<HomeRunRow | undefined> {
-    const homeRun = await trx
+    const homeRun = await transaction
         .selectFrom('homeRuns')
         .select('id')
         .where('id', '=', homeRunId)
         .where('accountId', '=', accountId)
         .executeTakeFirst();
-    return homeRun && lockHomeRun(trx, homeRunId);
+    return homeRun && lockHomeRun(transaction, homeRunId);
 }
 
-export async function lockOwnHomeRun(trx: DatabaseTransaction, accountId: string, homeRunId: string): Promise<HomeRunRow> {
-    const homeRun = await lockOwnHomeRunIfPresent(trx, accountId, homeRunId);
+export async function lockOwnHomeRun(transaction: DatabaseTransaction, accountId: string, homeRunId: string): Promise<HomeRunRow> {
+    const homeRun = await lockOwnHomeRunIfPresent(transaction, accountId, homeRunId);
     if (!homeRun) throw new ApiError('not_found', `The account has no home run with id ${homeRunId}`);
     return homeRun;
 }
 
-export async function lockActiveHomeRun(trx: DatabaseTransaction, accountId: string, homeRunId: string): Promise<HomeRunRow> {
-    const homeRun = await lockOwnHomeRun(trx, accountId, homeRunId);
+export async function lockActiveHomeRun(
+    transaction: DatabaseTransaction,
+    accountId: string,
+    homeRunId: string
+): Promise<HomeRunRow> {
+    const homeRun = await lockOwnHomeRun(transaction, accountId, homeRunId);
     if (!isActiveStatus(homeRun.status)) {
         throw new ApiError(
             'home_run_not_editable',

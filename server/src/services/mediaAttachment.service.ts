@@ -15,10 +15,10 @@ interface Attachment {
 }
 
 async function lockAttachableMedia(
-    trx: DatabaseTransaction,
+    transaction: DatabaseTransaction,
     { accountId, mediaIds, previousHomeRunId }: Attachment
 ): Promise<void> {
-    const rows = await trx
+    const rows = await transaction
         .selectFrom('media')
         .select(['id', 'kind', 'status', 'homeRunId'])
         .where('id', 'in', mediaIds)
@@ -51,20 +51,20 @@ async function lockAttachableMedia(
 }
 
 /** Makes `mediaIds` the media of the home run, and deletes the items that it no longer lists. */
-export async function setHomeRunMedia(trx: DatabaseTransaction, attachment: Attachment): Promise<void> {
+export async function setHomeRunMedia(transaction: DatabaseTransaction, attachment: Attachment): Promise<void> {
     const { homeRunId, mediaIds } = attachment;
-    await lockAttachableMedia(trx, attachment);
-    await trx
+    await lockAttachableMedia(transaction, attachment);
+    await transaction
         .updateTable('media')
         .set({ homeRunId, position: sql`array_position(${mediaIds}::uuid[], id) - 1` })
         .where('id', 'in', mediaIds)
         .execute();
-    const { numUpdatedRows } = await trx
+    const { numUpdatedRows } = await transaction
         .updateTable('media')
         .set({ deletedAt: sql`now()` })
         .where('homeRunId', '=', homeRunId)
         .where('id', 'not in', mediaIds)
         .where('deletedAt', 'is', null)
         .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) await enqueueJob(trx, 'purgeDeleted');
+    if (numUpdatedRows > 0) await enqueueJob(transaction, 'purgeDeleted');
 }

@@ -40,11 +40,11 @@ async function findHomeRunIdByKey(
 
 /** A rejected home run that its owner has deleted in the meantime does not block the new one. */
 async function lockReplacedHomeRun(
-    trx: DatabaseTransaction,
+    transaction: DatabaseTransaction,
     accountId: string,
     homeRunId: string | undefined
 ): Promise<HomeRunRow | undefined> {
-    const homeRun = homeRunId === undefined ? undefined : await lockOwnHomeRunIfPresent(trx, accountId, homeRunId);
+    const homeRun = homeRunId === undefined ? undefined : await lockOwnHomeRunIfPresent(transaction, accountId, homeRunId);
     if (homeRun) assertStatus(homeRun, 'rejected');
     return homeRun;
 }
@@ -60,24 +60,28 @@ export async function submitHomeRun(
     if (existingId) return existingId;
     await consumeRateLimit(context, SUBMISSION_LIMIT, accountId);
 
-    return context.db.transaction().execute(async (trx) => {
-        await lockAccount(trx, accountId);
-        const concurrentId = await findHomeRunIdByKey(trx, accountId, idempotencyKey);
+    return context.db.transaction().execute(async (transaction) => {
+        await lockAccount(transaction, accountId);
+        const concurrentId = await findHomeRunIdByKey(transaction, accountId, idempotencyKey);
         if (concurrentId) return concurrentId;
 
-        const previous = await lockReplacedHomeRun(trx, accountId, input.replacesHomeRunId);
-        const columns = await validateHomeRunInput(trx, input, { accountId, now: context.getTime(), previous });
-        const { id } = await trx
+        const previous = await lockReplacedHomeRun(transaction, accountId, input.replacesHomeRunId);
+        const columns = await validateHomeRunInput(transaction, input, { accountId, now: context.getTime(), previous });
+        const { id } = await transaction
             .insertInto('homeRuns')
             .values({ ...columns, accountId, idempotencyKey })
             .returning('id')
             .executeTakeFirstOrThrow();
-        await setHomeRunMedia(trx, { accountId, homeRunId: id, mediaIds: input.mediaIds, previousHomeRunId: previous?.id });
+        await setHomeRunMedia(transaction, { accountId, homeRunId: id, mediaIds: input.mediaIds, previousHomeRunId: previous?.id });
         if (previous) {
             if (hasSameWitnessedValues(previous, input)) {
-                await trx.updateTable('witnessRequests').set({ homeRunId: id }).where('homeRunId', '=', previous.id).execute();
+                await transaction
+                    .updateTable('witnessRequests')
+                    .set({ homeRunId: id })
+                    .where('homeRunId', '=', previous.id)
+                    .execute();
             }
-            await deleteHomeRun(trx, previous.id);
+            await deleteHomeRun(transaction, previous.id);
         }
         return id;
     });
@@ -85,19 +89,19 @@ export async function submitHomeRun(
 
 export async function editHomeRun(context: AppContext, accountId: string, homeRunId: string, input: HomeRunInput): Promise<void> {
     await consumeRateLimit(context, SUBMISSION_LIMIT, accountId);
-    await context.db.transaction().execute(async (trx) => {
-        const previous = await lockOwnHomeRun(trx, accountId, homeRunId);
+    await context.db.transaction().execute(async (transaction) => {
+        const previous = await lockOwnHomeRun(transaction, accountId, homeRunId);
         assertStatus(previous, 'pending');
         const now = context.getTime();
-        const columns = await validateHomeRunInput(trx, input, { accountId, now, previous });
-        await trx
+        const columns = await validateHomeRunInput(transaction, input, { accountId, now, previous });
+        await transaction
             .updateTable('homeRuns')
             .set({ ...columns, revision: previous.revision + 1 })
             .where('id', '=', homeRunId)
             .execute();
-        await setHomeRunMedia(trx, { accountId, homeRunId, mediaIds: input.mediaIds, previousHomeRunId: homeRunId });
+        await setHomeRunMedia(transaction, { accountId, homeRunId, mediaIds: input.mediaIds, previousHomeRunId: homeRunId });
         if (!hasSameWitnessedValues(previous, input)) {
-            await trx
+            await transaction
                 .updateTable('witnessRequests')
                 .set({ voidedAt: now })
                 .where('homeRunId', '=', homeRunId)
@@ -108,8 +112,8 @@ export async function editHomeRun(context: AppContext, accountId: string, homeRu
 }
 
 export function deleteOwnHomeRun({ db }: AppContext, accountId: string, homeRunId: string): Promise<void> {
-    return db.transaction().execute(async (trx) => {
-        await lockOwnHomeRun(trx, accountId, homeRunId);
-        await deleteHomeRun(trx, homeRunId);
+    return db.transaction().execute(async (transaction) => {
+        await lockOwnHomeRun(transaction, accountId, homeRunId);
+        await deleteHomeRun(transaction, homeRunId);
     });
 }

@@ -58,20 +58,21 @@ async function insertUpload(
     owner: UploadOwner,
     row: Omit<Insertable<Media>, 'accountId'> & { id: string }
 ): Promise<Upload> {
-    const upload = await context.db.transaction().execute(async (trx) => {
+    const upload = await context.db.transaction().execute(async (transaction) => {
         // The lock serializes repeats of a key, and orders this insert with the deletion of the account.
-        const account = await trx
+        const account = await transaction
             .selectFrom('accounts')
             .select('deletedAt')
             .where('id', '=', owner.accountId)
             .forNoKeyUpdate()
             .executeTakeFirst();
         if (!account || account.deletedAt) return undefined;
-        const existingUpload = await findUploadByKey(trx, owner);
+        const existingUpload = await findUploadByKey(transaction, owner);
         if (existingUpload) return existingUpload;
 
-        if (row.status === 'uploading') await enqueueConversion(trx, row.id, row.kind, context.config.CONVERSION_CONCURRENCY);
-        return trx
+        if (row.status === 'uploading')
+            await enqueueConversion(transaction, row.id, row.kind, context.config.CONVERSION_CONCURRENCY);
+        return transaction
             .insertInto('media')
             .values({ ...row, ...owner, createdAt: context.getTime() })
             .returning(UPLOAD_COLUMNS)

@@ -9,7 +9,7 @@ import { lockHomeRun } from './locks.service.ts';
 import { enqueuePush } from './notifications.service.ts';
 import { isLinkOpen } from './witnessLinks.service.ts';
 
-export interface WitnessedHomeRun {
+interface WitnessedHomeRun {
     requestId: string;
     homeRunId: string;
     displayName: string;
@@ -50,14 +50,14 @@ export function getWitnessedHomeRun({ db, getTime }: AppContext, token: string):
 /** Succeeds once per home run, and otherwise throws as `getWitnessedHomeRun` does. */
 export async function confirmWitness(context: AppContext, token: string): Promise<WitnessedHomeRun> {
     const { homeRunId } = await getWitnessedHomeRun(context, token);
-    return context.db.transaction().execute(async (trx) => {
-        await lockHomeRun(trx, homeRunId);
+    return context.db.transaction().execute(async (transaction) => {
+        await lockHomeRun(transaction, homeRunId);
         // A confirmation or an edit may have committed while this transaction waited for the lock.
         const now = context.getTime();
-        const link = await getOpenLink(trx, token, now);
-        await trx.updateTable('witnessRequests').set({ confirmedAt: now }).where('id', '=', link.requestId).execute();
-        await trx.updateTable('homeRuns').set({ isWitnessed: true }).where('id', '=', link.homeRunId).execute();
-        await enqueuePush(trx, { homeRunId: link.homeRunId, event: 'witnessConfirmed' });
+        const link = await getOpenLink(transaction, token, now);
+        await transaction.updateTable('witnessRequests').set({ confirmedAt: now }).where('id', '=', link.requestId).execute();
+        await transaction.updateTable('homeRuns').set({ isWitnessed: true }).where('id', '=', link.homeRunId).execute();
+        await enqueuePush(transaction, { homeRunId: link.homeRunId, event: 'witnessConfirmed' });
         return link;
     });
 }

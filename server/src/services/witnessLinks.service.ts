@@ -65,12 +65,12 @@ export async function requestWitness(
     await consumeRateLimit(context, WITNESS_REQUEST_LIMIT, account.id);
     const phoneHash = computeHmac(context.config.HMAC_SECRET, 'witnessPhone', phone);
 
-    return context.db.transaction().execute(async (trx) => {
-        const homeRun = await lockActiveHomeRun(trx, account.id, homeRunId);
+    return context.db.transaction().execute(async (transaction) => {
+        const homeRun = await lockActiveHomeRun(transaction, account.id, homeRunId);
         if (homeRun.isWitnessed) throw new ApiError('witness_already_confirmed', `A witness has confirmed home run ${homeRunId}`);
 
         const now = context.getTime();
-        const requests = await listWitnessRequests(trx, [homeRunId]);
+        const requests = await listWitnessRequests(transaction, [homeRunId]);
         const openRequest = requests.find((request) => request.phoneHash === phoneHash && isLinkOpen(request, now));
         if (openRequest) return toWitnessRequest(context, openRequest);
         if (requests.length >= MAX_WITNESS_REQUEST_COUNT) {
@@ -83,7 +83,7 @@ export async function requestWitness(
         const id = randomUUID();
         const expiresAt = new Date(now.getTime() + WITNESS_LINK_TTL_HOURS * HOUR_S * 1000);
         const tokenHash = hashToken(getToken(context, id));
-        await trx
+        await transaction
             .insertInto('witnessRequests')
             .values({ id, homeRunId, requestNumber: requests.length + 1, phoneHash, tokenHash, createdAt: now, expiresAt })
             .execute();

@@ -70,6 +70,6 @@ test('a second check-in keeps the first', async () => {
 
 test('a rejected home run takes no check-in', async () => {
     const { id } = await fixture.submitHomeRun();
-    await runTransition(server, (trx) => rejectHomeRun(trx, id, 'Blurry photo'), id);
+    await runTransition(server, (transaction) => rejectHomeRun(transaction, id, 'Blurry photo'), id);
     await fixture.postCheckIn(id).expect(409);
 });

@@ -29,7 +29,7 @@ async function editHomeRun(overrides) {
 }
 
 function reject() {
-    return runTransition(server, (trx) => rejectHomeRun(trx, id, 'Blurry photo'), id);
+    return runTransition(server, (transaction) => rejectHomeRun(transaction, id, 'Blurry photo'), id);
 }
 
 function listStoredFiles() {

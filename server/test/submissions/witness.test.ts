@@ -125,7 +125,10 @@ describe('a link', () => {
     });
 
     test.each([
-        ['the home run is rejected', () => runTransition(server, (trx) => rejectHomeRun(trx, id, 'Blurry photo'), id)],
+        [
+            'the home run is rejected',
+            () => runTransition(server, (transaction) => rejectHomeRun(transaction, id, 'Blurry photo'), id),
+        ],
         ['the home run is deleted', () => runTransition(server, deleteHomeRun, id)],
         ['the player is hidden', () => runTransition(server, hidePlayer, fixture.player.id)],
     ])('shows nothing after %s', async (_name, withdraw) => {

@@ -5,7 +5,7 @@ import { AUSTIN, createAccount, createBallpark, createPins, createPlayer } from 
 import type { TestServer } from './testServer.ts';
 import { createPhotoId } from './uploads.ts';
 
-export const GAME_DATE = '2026-06-06';
+const GAME_DATE = '2026-06-06';
 export const WITNESS_PHONE = '+15125550199';
 
 export function moveEast(position: { lat: number; lng: number }, eastM: number) {

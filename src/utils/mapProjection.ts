@@ -9,7 +9,7 @@ export const MAX_ZOOM = 20;
 const TILE_SIZE = 256;
 
 /** Points from the top left corner of a map. */
-export interface Point {
+interface Point {
     x: number;
     y: number;
 }
@@ -19,7 +19,7 @@ export interface Viewport {
     size: MapSize;
 }
 
-export interface Insets {
+interface Insets {
     top: number;
     right: number;
     bottom: number;

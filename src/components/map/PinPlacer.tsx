@@ -17,8 +17,6 @@ import { getOutfieldBearing, isPlateTooFar, type PinName } from './pins/pinState
 import { useImageryProblem } from './pins/useImageryProblem';
 import { type PinStateOptions, usePinState } from './pins/usePinState';
 
-export type { PinPlacement } from './pins/pinState';
-
 const DEFAULT_LANDING_FT = 200;
 const READOUT_HEIGHT = 102;
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { MapCamera } from '../../adapters';
 
-export interface MapCameraState {
+interface MapCameraState {
     /** Where the map is at rest, or is heading. */
     camera: MapCamera;
     /** The last camera that the app asked for. */

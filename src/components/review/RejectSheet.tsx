@@ -53,6 +53,7 @@ export function RejectSheet({ visible, onClose, onReject }: RejectSheetProps): R
             }
         >
             <ChoiceCards label="Reason" hideLabel options={OPTIONS} value={presetText} onChange={setPresetText} />
+            <Checkbox label="Also suspend this account" checked={suspendAccount} onChange={setSuspendAccount} />
             <TextField
                 label="Note to the family"
                 hint={presetText ? `Follows: “${presetText}”` : 'They will read this and can fix and resubmit.'}
@@ -61,7 +62,6 @@ export function RejectSheet({ visible, onClose, onReject }: RejectSheetProps): R
                 maxLength={MAX_NOTE_INPUT_LENGTH}
                 multiline
             />
-            <Checkbox label="Also suspend this account" checked={suspendAccount} onChange={setSuspendAccount} />
         </Sheet>
     );
 }

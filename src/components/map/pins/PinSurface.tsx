@@ -10,7 +10,7 @@ import { applyPreview, type PinPreview, usePinPreview } from './PinPreview';
 import { getOutfieldBearing, type Pins, type PinState } from './pinState';
 
 const LABEL_STEP_DEGREES = 90;
-const LABEL_OFFSET_DEGREES = -20;
+const LABEL_OFFSET_DEGREES = -10;
 // Farther out, the rings are closer together than their labels are tall.
 const MAX_LABELED_METERS_PER_POINT = 0.9;
 

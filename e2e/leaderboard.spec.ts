@@ -88,11 +88,14 @@ test('going back from a home run keeps the filters and the scroll position', asy
 test('the number of mounted rows is still bounded after going back', async ({ page }) => {
     await mockLeaderboard(page, 2000);
     await page.goto('/');
-    await (await scrollToRank(page, 120, 500)).click();
+    const row = await scrollToRank(page, 120, 500);
+    await row.scrollIntoViewIfNeeded();
+    await expect(row).toBeInViewport();
+    await row.click();
 
     await page.getByRole('button', { name: 'Back' }).click();
 
-    await expect(page.getByRole('button', { name: 'Rank 120,' })).toBeInViewport();
+    await expect(row).toBeInViewport();
     await expect.poll(() => getRows(page).count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
 

@@ -4,8 +4,8 @@ import helmet from 'helmet';
 import { z } from 'zod';
 
 import type { AppContext } from '../src/context.ts';
-import { toAccount } from '../src/services/accounts.service.ts';
-import { createSession } from '../src/services/sessions.service.ts';
+import { toAccount } from '../src/services/accounts/accounts.service.ts';
+import { createSession } from '../src/services/accounts/sessions.service.ts';
 import type { FakePushSender, FakeSmsGateway } from './fakeGateways.ts';
 import { createRegisteredAccount } from './testAccounts.ts';
 

@@ -9,7 +9,7 @@ import { loadEnvironment, LOCAL_DATABASE_URL } from '../src/config/environment.t
 import type { AppContext } from '../src/context.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { runMain, serve } from '../src/lifecycle.ts';
-import { importBallparkFile, loadStarterBallparks } from '../src/services/ballparkImport.service.ts';
+import { importBallparkFile, loadStarterBallparks } from '../src/services/ballparks/ballparkImport.service.ts';
 import { createDatabaseIfAbsent } from './databases.ts';
 import { createDevRouter } from './devRouter.ts';
 import { FakePushSender, FakeSmsGateway } from './fakeGateways.ts';

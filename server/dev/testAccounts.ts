@@ -1,6 +1,6 @@
 import type { Database } from '../src/database/database.ts';
 import type { AccountRole } from '../src/domain/index.ts';
-import type { AccountRow } from '../src/services/sessions.service.ts';
+import type { AccountRow } from '../src/services/accounts/sessions.service.ts';
 
 interface AccountFields {
     phone: string;

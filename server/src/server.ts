@@ -2,7 +2,7 @@ import { createApp } from './app.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { runMain, serve } from './lifecycle.ts';
 import { createProductionContext } from './productionContext.ts';
-import { loadStarterBallparks } from './services/ballparkImport.service.ts';
+import { loadStarterBallparks } from './services/ballparks/ballparkImport.service.ts';
 
 await runMain(async () => {
     const context = createProductionContext();

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { findOrCreateAccount } from '../src/services/accounts.service.ts';
-import { createSession } from '../src/services/sessions.service.ts';
+import { findOrCreateAccount } from '../src/services/accounts/accounts.service.ts';
+import { createSession } from '../src/services/accounts/sessions.service.ts';
 import { createAccount } from './support/factories.ts';
 import { useTestServer } from './support/testServer.ts';
 

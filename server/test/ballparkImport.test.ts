@@ -4,7 +4,7 @@ import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 
 import { STATE_CODES } from '../src/domain/index.ts';
-import { importBallparkFile, loadStarterBallparks } from '../src/services/ballparkImport.service.ts';
+import { importBallparkFile, loadStarterBallparks } from '../src/services/ballparks/ballparkImport.service.ts';
 import { useTestServer } from './support/testServer.ts';
 
 const HEADER = 'source_id,name,latitude,longitude,state,city';

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { getPlayerTotals } from '../src/services/playerStats.service.ts';
+import { getPlayerTotals } from '../src/services/players/playerStats.service.ts';
 import { deleteHomeRun, hideHomeRun, restoreHomeRun } from '../src/services/status.service.ts';
 import { createAccount, createBallpark, createPlayer } from './support/factories.ts';
 import { createApprovedHomeRun, runTransition } from './support/homeRuns.ts';

@@ -3,11 +3,11 @@ import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { deleteAccount } from '../src/services/deletion.service.ts';
-import { enqueueConversion } from '../src/services/mediaConversion.service.ts';
-import { purgeDeleted } from '../src/services/purge.service.ts';
-import { createRemovalRequest } from '../src/services/removalRequests.service.ts';
-import { storePhoto } from '../src/services/uploads.service.ts';
+import { enqueueConversion } from '../src/services/media/mediaConversion.service.ts';
+import { storePhoto } from '../src/services/media/uploads.service.ts';
+import { deleteAccount } from '../src/services/safety/deletion.service.ts';
+import { purgeDeleted } from '../src/services/safety/purge.service.ts';
+import { createRemovalRequest } from '../src/services/safety/removalRequests.service.ts';
 import { createBallpark, createPendingHomeRun, createReviewer } from './support/factories.ts';
 import { createPublicContent, isPublic, listDecisions, PHOTO, resolveCase, sendReport, sendReports } from './support/moderation.ts';
 import { useTestServer } from './support/testServer.ts';

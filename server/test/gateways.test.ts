@@ -6,8 +6,8 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
 import { createGorushPushSender } from '../src/gateways/pushSender.ts';
 import { createHttpSmsGateway } from '../src/gateways/smsGateway.ts';
-import { registerDevice } from '../src/services/devices.service.ts';
-import { createSession, findSessionAccount } from '../src/services/sessions.service.ts';
+import { registerDevice } from '../src/services/accounts/devices.service.ts';
+import { createSession, findSessionAccount } from '../src/services/accounts/sessions.service.ts';
 import { createAccount } from './support/factories.ts';
 import { useTestServer } from './support/testServer.ts';
 

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { MIN_COUNT_FOR_PERCENTILE } from '../src/domain/index.ts';
-import { getTopPercent } from '../src/services/ranks.service.ts';
+import { getTopPercent } from '../src/services/leaderboards/ranks.service.ts';
 import { deleteHomeRun, hideHomeRun, hidePlayer } from '../src/services/status.service.ts';
 import { createAccount, createBallpark, createPendingHomeRun, createPins, createPlayer } from './support/factories.ts';
 import { attachPhoto, createApprovedHomeRun, runTransition } from './support/homeRuns.ts';

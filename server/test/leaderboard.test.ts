@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { PAGE_SIZE } from '../src/domain/index.ts';
-import { selectRank } from '../src/services/ranks.service.ts';
+import { selectRank } from '../src/services/leaderboards/ranks.service.ts';
 import { approveHomeRun, deleteHomeRun, hideHomeRun } from '../src/services/status.service.ts';
 import { createAccount, createBallpark, createPendingHomeRun, createPlayer } from './support/factories.ts';
 import { createApprovedHomeRun, runTransition } from './support/homeRuns.ts';

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { listDevices } from '../src/services/devices.service.ts';
+import { listDevices } from '../src/services/accounts/devices.service.ts';
 import { createAccount, createReviewer } from './support/factories.ts';
 import { createPendingContent, isPublic } from './support/moderation.ts';
 import { useTestServer } from './support/testServer.ts';

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, expect, test } from 'vitest';
 
-import { purgeDeleted } from '../src/services/purge.service.ts';
-import { createRemovalRequest } from '../src/services/removalRequests.service.ts';
+import { purgeDeleted } from '../src/services/safety/purge.service.ts';
+import { createRemovalRequest } from '../src/services/safety/removalRequests.service.ts';
 import { createReviewer } from './support/factories.ts';
 import { createPublicContent, isPublic, listAllItems, listCases, resolveCase, sendReports } from './support/moderation.ts';
 import { useTestServer } from './support/testServer.ts';

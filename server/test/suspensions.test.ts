@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { liftSuspension } from '../src/services/suspensions.service.ts';
+import { liftSuspension } from '../src/services/safety/suspensions.service.ts';
 import { createPendingHomeRun, createPlayer, createReviewer } from './support/factories.ts';
 import { createApprovedHomeRun } from './support/homeRuns.ts';
 import { createPublicContent, isPublic, resolveCase, sendReports } from './support/moderation.ts';

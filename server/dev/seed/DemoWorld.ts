@@ -13,7 +13,7 @@ import {
     type PinSource,
     type StateCode,
 } from '../../src/domain/index.ts';
-import { BALLPARK_COLUMNS, type BallparkRow } from '../../src/services/ballparks.service.ts';
+import { BALLPARK_COLUMNS, type BallparkRow } from '../../src/services/ballparks/ballparks.service.ts';
 import { approveHomeRun } from '../../src/services/status.service.ts';
 import { attachPhoto, type PreparedPhoto } from './photos.ts';
 import type { Random } from './random.ts';

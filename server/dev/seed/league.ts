@@ -1,7 +1,7 @@
 import { type Division, getDivision, getSeasonYear, offsetPosition, type StateCode } from '../../src/domain/index.ts';
 import { readBallparkFile } from '../../src/importer/readBallparkFile.ts';
-import { STARTER_FILE } from '../../src/services/ballparkImport.service.ts';
-import type { BallparkRow } from '../../src/services/ballparks.service.ts';
+import { STARTER_FILE } from '../../src/services/ballparks/ballparkImport.service.ts';
+import type { BallparkRow } from '../../src/services/ballparks/ballparks.service.ts';
 import { createRegisteredAccount } from '../testAccounts.ts';
 import type { DemoHomeRun, DemoPlayer, DemoWorld } from './DemoWorld.ts';
 import { BALLPARK_PREFIXES, BALLPARK_SUFFIXES, FIRST_NAMES, LAST_NAMES } from './names.ts';

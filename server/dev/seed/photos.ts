@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { AppContext } from '../../src/context.ts';
 import type { ConvertedMedia } from '../../src/media/formats.ts';
 import { convertPhoto } from '../../src/media/photo.ts';
-import { getStorageKey } from '../../src/services/mediaFiles.service.ts';
+import { getStorageKey } from '../../src/services/media/mediaFiles.service.ts';
 import { drawPictures } from './pictures.ts';
 
 export interface PreparedPhoto extends ConvertedMedia {

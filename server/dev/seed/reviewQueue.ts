@@ -1,8 +1,8 @@
 import { offsetPosition } from '../../src/domain/index.ts';
 import type { ReportInput } from '../../src/schemas/safety.schemas.ts';
-import { updatePlayer } from '../../src/services/players.service.ts';
-import { createRemovalRequest } from '../../src/services/removalRequests.service.ts';
-import { createReport } from '../../src/services/reports.service.ts';
+import { updatePlayer } from '../../src/services/players/players.service.ts';
+import { createRemovalRequest } from '../../src/services/safety/removalRequests.service.ts';
+import { createReport } from '../../src/services/safety/reports.service.ts';
 import type { DemoHomeRun, DemoWorld, HomeRunSpec } from './DemoWorld.ts';
 import type { LeagueMember } from './league.ts';
 import { Random } from './random.ts';

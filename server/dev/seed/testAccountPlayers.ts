@@ -1,7 +1,7 @@
 import type { StateCode } from '../../src/domain/index.ts';
-import type { BallparkRow } from '../../src/services/ballparks.service.ts';
+import type { BallparkRow } from '../../src/services/ballparks/ballparks.service.ts';
 import { hideHomeRun, rejectHomeRun } from '../../src/services/status.service.ts';
-import { requestWitness } from '../../src/services/witnessLinks.service.ts';
+import { requestWitness } from '../../src/services/submissions/witnessLinks.service.ts';
 import { createRegisteredAccount, TEST_ACCOUNTS } from '../testAccounts.ts';
 import type { DemoPlayer, DemoWorld, HomeRunSpec } from './DemoWorld.ts';
 import { Random } from './random.ts';

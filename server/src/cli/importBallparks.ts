@@ -5,7 +5,7 @@ import { createDatabase, createPool } from '../database/database.ts';
 import { migrateDatabase } from '../database/migrate.ts';
 import { BallparkFileError } from '../importer/ballparkRecord.ts';
 import { runMain } from '../lifecycle.ts';
-import { importBallparkFile, loadStarterBallparks } from '../services/ballparkImport.service.ts';
+import { importBallparkFile, loadStarterBallparks } from '../services/ballparks/ballparkImport.service.ts';
 
 const USAGE = 'Usage: npm run import:ballparks --prefix server -- FILE\nFILE is a CSV or GeoJSON file; see docs/ballparks.md.';
 

@@ -6,9 +6,9 @@ import { migrateDatabase } from '../database/migrate.ts';
 import { ApiError } from '../errors.ts';
 import { runMain } from '../lifecycle.ts';
 import { idSchema } from '../schemas/common.schemas.ts';
-import { reverseHideDecision } from '../services/reportDecisions.service.ts';
-import { listReviewerPhones, setReviewerRole } from '../services/reviewerRole.service.ts';
-import { liftSuspension } from '../services/suspensions.service.ts';
+import { listReviewerPhones, setReviewerRole } from '../services/review/reviewerRole.service.ts';
+import { reverseHideDecision } from '../services/safety/reportDecisions.service.ts';
+import { liftSuspension } from '../services/safety/suspensions.service.ts';
 import { parsePhone } from '../utils/phone.ts';
 
 const USAGE = `Usage: npm run reviewer --prefix server -- COMMAND

@@ -1,5 +1,5 @@
 import type { Database } from '../database/database.ts';
-import { listDevices } from '../services/devices.service.ts';
+import { listDevices } from '../services/accounts/devices.service.ts';
 import { GATEWAY_TIMEOUT_MS, postJson } from './postJson.ts';
 
 export interface PushSender {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { removeStaleTemporaryDirectories } from '../media/temporaryDirectory.ts';
-import { CONVERSION_JOB, convertMedia } from '../services/mediaConversion.service.ts';
-import { deleteUnreferencedFiles, FILE_CLEANUP_JOB } from '../services/mediaFiles.service.ts';
-import { expireUnattachedUploads } from '../services/uploads.service.ts';
+import { CONVERSION_JOB, convertMedia } from '../services/media/mediaConversion.service.ts';
+import { deleteUnreferencedFiles, FILE_CLEANUP_JOB } from '../services/media/mediaFiles.service.ts';
+import { expireUnattachedUploads } from '../services/media/uploads.service.ts';
 import type { Job } from './job.ts';
 
 const payloadSchema = z.object({ mediaId: z.uuid() });

@@ -1,5 +1,5 @@
-import { pushDataSchema, SEND_PUSH_JOB, sendPush } from '../services/notifications.service.ts';
-import { purgeDeleted } from '../services/purge.service.ts';
+import { pushDataSchema, SEND_PUSH_JOB, sendPush } from '../services/accounts/notifications.service.ts';
+import { purgeDeleted } from '../services/safety/purge.service.ts';
 import type { Job } from './job.ts';
 
 export const safetyJobs: Job[] = [

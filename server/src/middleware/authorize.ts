@@ -3,8 +3,8 @@ import type { Request } from 'express';
 import type { AppContext } from '../context.ts';
 import { ApiError } from '../errors.ts';
 import type { Access } from '../schemas/operation.ts';
-import { isRegistered } from '../services/accounts.service.ts';
-import { findSessionAccount, type SessionAccount } from '../services/sessions.service.ts';
+import { isRegistered } from '../services/accounts/accounts.service.ts';
+import { findSessionAccount, type SessionAccount } from '../services/accounts/sessions.service.ts';
 
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
 

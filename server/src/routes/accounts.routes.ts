@@ -1,8 +1,8 @@
 import type { AppContext } from '../context.ts';
 import { accountOperations } from '../schemas/accounts.schemas.ts';
-import { toAccount, updateAccount } from '../services/accounts.service.ts';
-import { sendCode, signIn } from '../services/auth.service.ts';
-import { revokeSession } from '../services/sessions.service.ts';
+import { toAccount, updateAccount } from '../services/accounts/accounts.service.ts';
+import { sendCode, signIn } from '../services/accounts/auth.service.ts';
+import { revokeSession } from '../services/accounts/sessions.service.ts';
 import { getClientAddress } from '../utils/clientAddress.ts';
 import type { ApiRouter } from './apiRouter.ts';
 

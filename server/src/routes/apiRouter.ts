@@ -5,7 +5,7 @@ import type { AppContext } from '../context.ts';
 import { authorizeRequest } from '../middleware/authorize.ts';
 import { parseRequestPart } from '../middleware/validate.ts';
 import type { Operation } from '../schemas/operation.ts';
-import type { SessionAccount } from '../services/sessions.service.ts';
+import type { SessionAccount } from '../services/accounts/sessions.service.ts';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 

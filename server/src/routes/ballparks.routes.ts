@@ -1,7 +1,7 @@
 import type { AppContext } from '../context.ts';
 import { ballparkOperations } from '../schemas/ballparks.schemas.ts';
-import { createBallpark } from '../services/ballparks.service.ts';
-import { searchBallparks } from '../services/ballparkSearch.service.ts';
+import { createBallpark } from '../services/ballparks/ballparks.service.ts';
+import { searchBallparks } from '../services/ballparks/ballparkSearch.service.ts';
 import type { ApiRouter } from './apiRouter.ts';
 
 export function registerBallparkRoutes(api: ApiRouter, context: AppContext): void {

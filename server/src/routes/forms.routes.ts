@@ -4,10 +4,10 @@ import type { AppContext } from '../context.ts';
 import { createFormHandlers } from '../pages/forms.ts';
 import { type Notice, renderPage } from '../pages/renderPage.ts';
 import { deletionCodeFormSchema, deletionPhoneFormSchema, removalFormSchema } from '../schemas/pages.schemas.ts';
-import { redeemCode, sendCode } from '../services/auth.service.ts';
-import { deleteAccount } from '../services/deletion.service.ts';
+import { redeemCode, sendCode } from '../services/accounts/auth.service.ts';
 import { HOUR_S, type RateLimit } from '../services/rateLimits.service.ts';
-import { createRemovalRequest } from '../services/removalRequests.service.ts';
+import { deleteAccount } from '../services/safety/deletion.service.ts';
+import { createRemovalRequest } from '../services/safety/removalRequests.service.ts';
 import { parsePhone } from '../utils/phone.ts';
 
 const REMOVAL_REQUESTS_PER_ADDRESS: RateLimit = { name: 'removalRequestsPerAddress', points: 10, durationS: HOUR_S };

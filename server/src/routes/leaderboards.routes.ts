@@ -1,9 +1,9 @@
 import type { AppContext } from '../context.ts';
 import { ApiError } from '../errors.ts';
 import { leaderboardOperations } from '../schemas/leaderboards.schemas.ts';
-import { getBallparkDetail } from '../services/ballparkDetail.service.ts';
-import { findHomeRunDetail } from '../services/homeRunDetail.service.ts';
-import { getDistanceDistribution, getLeaderboard } from '../services/leaderboards.service.ts';
+import { getBallparkDetail } from '../services/ballparks/ballparkDetail.service.ts';
+import { findHomeRunDetail } from '../services/leaderboards/homeRunDetail.service.ts';
+import { getDistanceDistribution, getLeaderboard } from '../services/leaderboards/leaderboards.service.ts';
 import type { ApiRouter } from './apiRouter.ts';
 
 export function registerLeaderboardRoutes(api: ApiRouter, context: AppContext): void {

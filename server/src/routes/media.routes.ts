@@ -4,8 +4,8 @@ import type { AppContext } from '../context.ts';
 import { trackActiveUpload } from '../media/activeUploads.ts';
 import { assertContentLengthWithinLimit, receiveFile } from '../media/receiveFile.ts';
 import { mediaOperations } from '../schemas/media.schemas.ts';
-import { getViewableMedia } from '../services/mediaAccess.service.ts';
-import { createUpload, findUploadByKey, getUpload } from '../services/uploads.service.ts';
+import { getViewableMedia } from '../services/media/mediaAccess.service.ts';
+import { createUpload, findUploadByKey, getUpload } from '../services/media/uploads.service.ts';
 import type { ApiRouter } from './apiRouter.ts';
 import { sendMediaFile } from './sendMediaFile.ts';
 

@@ -9,7 +9,7 @@ import { createErrorPageHandler, prefersJson } from '../pages/errorPages.ts';
 import { renderPage } from '../pages/renderPage.ts';
 import { pageOperations } from '../schemas/pages.schemas.ts';
 import { consumeRateLimit, HOUR_S, type RateLimit } from '../services/rateLimits.service.ts';
-import { confirmWitness, getWitnessedHomeRun } from '../services/witness.service.ts';
+import { confirmWitness, getWitnessedHomeRun } from '../services/submissions/witness.service.ts';
 import { getClientAddress } from '../utils/clientAddress.ts';
 import type { ApiRouter } from './apiRouter.ts';
 import { registerAppLinkRoutes } from './appLinks.routes.ts';

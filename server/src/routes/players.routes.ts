@@ -1,6 +1,6 @@
 import type { AppContext } from '../context.ts';
 import { playerOperations } from '../schemas/players.schemas.ts';
-import { createPlayer, deleteOwnPlayer, listPlayers, updatePlayer } from '../services/players.service.ts';
+import { createPlayer, deleteOwnPlayer, listPlayers, updatePlayer } from '../services/players/players.service.ts';
 import type { ApiRouter } from './apiRouter.ts';
 
 export function registerPlayerRoutes(api: ApiRouter, context: AppContext): void {

@@ -1,7 +1,7 @@
 import type { AppContext } from '../context.ts';
 import { profileOperations } from '../schemas/profiles.schemas.ts';
-import { listCardReveals, markCardsRevealed } from '../services/cards.service.ts';
-import { getPlayerProfile, listPlayerHomeRuns } from '../services/profiles.service.ts';
+import { listCardReveals, markCardsRevealed } from '../services/players/cards.service.ts';
+import { getPlayerProfile, listPlayerHomeRuns } from '../services/players/profiles.service.ts';
 import type { ApiRouter } from './apiRouter.ts';
 
 export function registerProfileRoutes(api: ApiRouter, context: AppContext): void {

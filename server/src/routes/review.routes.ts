@@ -1,11 +1,11 @@
 import type { AppContext } from '../context.ts';
 import { type ReviewCounts, reviewOperations } from '../schemas/review.schemas.ts';
-import { decideNameChange, listNameChanges } from '../services/nameChanges.service.ts';
-import { resolveReportCase } from '../services/reportDecisions.service.ts';
-import { listReportCases } from '../services/reportQueue.service.ts';
-import { approveSubmission, rejectSubmission } from '../services/review.service.ts';
-import { getReviewCounts } from '../services/reviewCounts.service.ts';
-import { listPendingHomeRuns } from '../services/reviewQueue.service.ts';
+import { decideNameChange, listNameChanges } from '../services/review/nameChanges.service.ts';
+import { approveSubmission, rejectSubmission } from '../services/review/review.service.ts';
+import { getReviewCounts } from '../services/review/reviewCounts.service.ts';
+import { listPendingHomeRuns } from '../services/review/reviewQueue.service.ts';
+import { resolveReportCase } from '../services/safety/reportDecisions.service.ts';
+import { listReportCases } from '../services/safety/reportQueue.service.ts';
 import type { Page } from '../utils/cursor.ts';
 import type { ApiRouter } from './apiRouter.ts';
 

@@ -2,10 +2,10 @@ import type { AppContext } from '../context.ts';
 import { accountOperations } from '../schemas/accounts.schemas.ts';
 import { deviceOperations } from '../schemas/devices.schemas.ts';
 import { safetyOperations } from '../schemas/safety.schemas.ts';
-import { blockPlayer, listBlockedPlayers, unblockPlayer } from '../services/blocks.service.ts';
-import { deleteAccount } from '../services/deletion.service.ts';
-import { registerDevice } from '../services/devices.service.ts';
-import { createReport } from '../services/reports.service.ts';
+import { registerDevice } from '../services/accounts/devices.service.ts';
+import { blockPlayer, listBlockedPlayers, unblockPlayer } from '../services/safety/blocks.service.ts';
+import { deleteAccount } from '../services/safety/deletion.service.ts';
+import { createReport } from '../services/safety/reports.service.ts';
 import type { ApiRouter } from './apiRouter.ts';
 
 export function registerSafetyRoutes(api: ApiRouter, context: AppContext): void {

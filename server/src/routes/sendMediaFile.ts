@@ -3,8 +3,8 @@ import { pipeline } from 'node:stream/promises';
 import type { Request, Response } from 'express';
 
 import { ApiError } from '../errors.ts';
-import type { ViewableMedia } from '../services/mediaAccess.service.ts';
-import { getStorageKey } from '../services/mediaFiles.service.ts';
+import type { ViewableMedia } from '../services/media/mediaAccess.service.ts';
+import { getStorageKey } from '../services/media/mediaFiles.service.ts';
 import type { ByteRange, MediaStorage } from '../storage/mediaStorage.ts';
 
 const UNSATISFIABLE_RANGE = -1;

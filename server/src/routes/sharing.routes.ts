@@ -5,7 +5,7 @@ import { ApiError } from '../errors.ts';
 import { type Notice, renderNotice, renderPage } from '../pages/renderPage.ts';
 import { idSchema } from '../schemas/common.schemas.ts';
 import { pageOperations } from '../schemas/pages.schemas.ts';
-import { findHomeRunDetail } from '../services/homeRunDetail.service.ts';
+import { findHomeRunDetail } from '../services/leaderboards/homeRunDetail.service.ts';
 import { consumeRateLimit, type RateLimit } from '../services/rateLimits.service.ts';
 import { RenderQueue } from '../shareImage/RenderQueue.ts';
 import { renderShareImage } from '../shareImage/renderShareImage.ts';

@@ -1,9 +1,9 @@
 import type { AppContext } from '../context.ts';
 import { submissionOperations } from '../schemas/submissions.schemas.ts';
-import { addCheckIn } from '../services/checkIn.service.ts';
-import { getSubmission, listSubmissions } from '../services/submissionList.service.ts';
-import { deleteOwnHomeRun, editHomeRun, submitHomeRun } from '../services/submissions.service.ts';
-import { requestWitness } from '../services/witnessLinks.service.ts';
+import { addCheckIn } from '../services/submissions/checkIn.service.ts';
+import { getSubmission, listSubmissions } from '../services/submissions/submissionList.service.ts';
+import { deleteOwnHomeRun, editHomeRun, submitHomeRun } from '../services/submissions/submissions.service.ts';
+import { requestWitness } from '../services/submissions/witnessLinks.service.ts';
 import type { ApiRouter } from './apiRouter.ts';
 
 export function registerSubmissionRoutes(api: ApiRouter, context: AppContext): void {
@@ -22,5 +22,7 @@ export function registerSubmissionRoutes(api: ApiRouter, context: AppContext): v
     api.handle(submissionOperations.deleteHomeRun, ({ account, params }) => deleteOwnHomeRun(context, account.id, params.id));
     api.handle(submissionOperations.listSubmissions, ({ account, query }) => listSubmissions(context, account.id, query));
     api.handle(submissionOperations.getSubmission, ({ account, params }) => getSubmission(context, account.id, params.id));
-    api.handle(submissionOperations.requestWitness, ({ account, params, body }) => requestWitness(context, account, params.id, body.phone));
+    api.handle(submissionOperations.requestWitness, ({ account, params, body }) =>
+        requestWitness(context, account, params.id, body.phone)
+    );
 }

@@ -9,10 +9,10 @@ import type { DB, HomeRuns } from '../database/schema.generated.ts';
 import { HOME_RUN_STATUSES, type HomeRunStatus } from '../domain/index.ts';
 import { ApiError } from '../errors.ts';
 import { enqueueJob } from '../jobs/job.ts';
-import { refreshCards } from './cards.service.ts';
-import { adjustCounts } from './leaderboardCounts.service.ts';
+import { adjustCounts } from './leaderboards/leaderboardCounts.service.ts';
 import { lockAccount, lockHomeRun, lockPlayer } from './locks.service.ts';
-import { refreshPlayerStats } from './playerStats.service.ts';
+import { refreshCards } from './players/cards.service.ts';
+import { refreshPlayerStats } from './players/playerStats.service.ts';
 
 const NOW = sql<Date>`now()`;
 

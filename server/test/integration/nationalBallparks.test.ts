@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { parseEnvironment, resolveUserPath } from '../../src/config/config.ts';
 import { readBallparkFile } from '../../src/importer/readBallparkFile.ts';
-import { importBallparkFile, loadStarterBallparks } from '../../src/services/ballparkImport.service.ts';
+import { importBallparkFile, loadStarterBallparks } from '../../src/services/ballparks/ballparkImport.service.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 const { SAMPLE_DATA_DIRECTORY } = parseEnvironment(z.object({ SAMPLE_DATA_DIRECTORY: z.string() }), process.env);

@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { purgeDeleted } from '../../src/services/purge.service.ts';
-import { expireUnattachedUploads } from '../../src/services/uploads.service.ts';
+import { expireUnattachedUploads } from '../../src/services/media/uploads.service.ts';
+import { purgeDeleted } from '../../src/services/safety/purge.service.ts';
 import { createStorageError } from '../../src/storage/mediaStorage.ts';
 import { createAccount } from '../support/factories.ts';
 import { createJpeg, createVideo } from '../support/mediaFixtures.ts';

@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES } from '../../src/domain/index.ts';
 import { MAX_ACTIVE_UPLOAD_COUNT } from '../../src/media/activeUploads.ts';
+import { UPLOAD_QUOTA, VIDEO_QUOTA } from '../../src/services/media/uploads.service.ts';
 import { consumeRateLimit } from '../../src/services/rateLimits.service.ts';
-import { UPLOAD_QUOTA, VIDEO_QUOTA } from '../../src/services/uploads.service.ts';
 import { createAccount } from '../support/factories.ts';
 import { createImage, createJpeg, createVideo, readHeic } from '../support/mediaFixtures.ts';
 import { startUpload } from '../support/partialUpload.ts';

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 
-import { convertMedia } from '../../src/services/mediaConversion.service.ts';
+import { convertMedia } from '../../src/services/media/mediaConversion.service.ts';
 import { createAccount } from '../support/factories.ts';
 import { createVideo, LOCATION_TAG, rotateVideo, runFfprobe } from '../support/mediaFixtures.ts';
 import { useTestServer } from '../support/testServer.ts';

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { consumeRateLimit } from '../../src/services/rateLimits.service.ts';
 import { approveHomeRun, deleteHomeRun, hidePlayer } from '../../src/services/status.service.ts';
-import { SUBMISSION_LIMIT } from '../../src/services/submissions.service.ts';
+import { SUBMISSION_LIMIT } from '../../src/services/submissions/submissions.service.ts';
 import { AUSTIN, createAccount, createBallpark, createPins, createPlayer } from '../support/factories.ts';
 import { runTransition } from '../support/homeRuns.ts';
 import { createVideo } from '../support/mediaFixtures.ts';

@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { consumeRateLimit } from '../../src/services/rateLimits.service.ts';
 import { approveHomeRun, deleteHomeRun, hidePlayer, rejectHomeRun } from '../../src/services/status.service.ts';
-import { getWitnessedHomeRun } from '../../src/services/witness.service.ts';
-import { WITNESS_REQUEST_LIMIT } from '../../src/services/witnessLinks.service.ts';
+import { getWitnessedHomeRun } from '../../src/services/submissions/witness.service.ts';
+import { WITNESS_REQUEST_LIMIT } from '../../src/services/submissions/witnessLinks.service.ts';
 import { runTransition } from '../support/homeRuns.ts';
 import { useSubmissionFixture, WITNESS_PHONE } from '../support/submissions.ts';
 import { useTestServer } from '../support/testServer.ts';

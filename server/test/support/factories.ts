@@ -3,7 +3,7 @@ import type { Insertable } from 'kysely';
 import { createRegisteredAccount } from '../../dev/testAccounts.ts';
 import type { Ballparks, HomeRuns, Players } from '../../src/database/schema.generated.ts';
 import { FEET_PER_METER, getDisplayName, offsetPosition, type Position } from '../../src/domain/index.ts';
-import { createSession } from '../../src/services/sessions.service.ts';
+import { createSession } from '../../src/services/accounts/sessions.service.ts';
 import type { TestServer } from './testServer.ts';
 
 export const AUSTIN = { lat: 30.27, lng: -97.75 };

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
-import { setHomeRunMedia } from '../../src/services/mediaAttachment.service.ts';
+import { setHomeRunMedia } from '../../src/services/media/mediaAttachment.service.ts';
+import { storePhoto } from '../../src/services/media/uploads.service.ts';
 import { approveHomeRun } from '../../src/services/status.service.ts';
-import { storePhoto } from '../../src/services/uploads.service.ts';
 import { createAccount, createBallpark, createPendingHomeRun, createPlayer } from './factories.ts';
 import { runTransition } from './homeRuns.ts';
 import type { TestServer } from './testServer.ts';

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { afterAll, beforeAll, vi } from 'vitest';
 
-import { storePhoto } from '../../src/services/uploads.service.ts';
+import { storePhoto } from '../../src/services/media/uploads.service.ts';
 import { createJpeg } from './mediaFixtures.ts';
 import type { TestServer } from './testServer.ts';
 

@@ -11,7 +11,7 @@ import { afterAll, beforeAll, beforeEach, expect, onTestFinished, vi } from 'vit
 import { createDatabaseIfAbsent } from '../../../dev/databases.ts';
 import { createBaseContext } from '../../../src/baseContext.ts';
 import { configSchema, parseEnvironment } from '../../../src/config/config.ts';
-import { FILE_CLEANUP_JOB } from '../../../src/services/mediaFiles.service.ts';
+import { FILE_CLEANUP_JOB } from '../../../src/services/media/mediaFiles.service.ts';
 import { AUSTIN, createAccount, createBallpark, createPins, createPlayer } from '../../support/factories.ts';
 import { createJpeg } from '../../support/mediaFixtures.ts';
 import { TestServer } from '../../support/testServer.ts';

@@ -1,9 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '../components/common';
 import { createThemedStyles } from '../styles';
+
+// iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: Record<string, { label: string; icon: IconName; selectedIcon: IconName }> = {
     index: { label: 'Leaderboards', icon: 'trophy-outline', selectedIcon: 'trophy' },
@@ -35,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                     tab && (
                         <Touchable
                             key={route.key}
-                            role="tab"
+                            role={TAB_ROLE}
                             label={tab.label}
                             aria-selected={isSelected}
                             accessibilityShowsLargeContentViewer

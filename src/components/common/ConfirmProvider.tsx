@@ -44,7 +44,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
     return (
         <ConfirmContext value={confirm}>
-            <View importantForAccessibility={isVisible ? 'no-hide-descendants' : 'auto'} style={StyleSheet.absoluteFill}>
+            {/* Fabric would flatten this view while the dialog is closed, and reattach every native screen on each change. */}
+            <View
+                collapsable={false}
+                importantForAccessibility={isVisible ? 'no-hide-descendants' : 'auto'}
+                style={StyleSheet.absoluteFill}
+            >
                 {children}
             </View>
             {request && (

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, type StyleProp, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, type ScrollViewProps, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../../styles';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
     header?: ReactNode;
@@ -35,14 +36,14 @@ export function Screen({
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
             {header}
             {scroll ? (
-                <ScrollView
+                <FormScrollView
                     ref={scrollRef}
-                    keyboardShouldPersistTaps="handled"
+
                     refreshControl={refreshControl}
                     contentContainerStyle={[styles.scrollContent, { paddingBottom }, contentStyle]}
                 >
                     {children}
-                </ScrollView>
+                </FormScrollView>
             ) : (
                 <View style={[styles.content, contentStyle]}>{children}</View>
             )}

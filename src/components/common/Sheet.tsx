@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radius, spacing } from '../../styles';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -58,9 +59,7 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'vi
                     </Text>
                     <IconButton icon="close" label="Close" onPress={onClose} />
                 </View>
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                    {children}
-                </ScrollView>
+                <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
                 {footer && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
         </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { STATE_CODES, STATE_NAMES, type StateCode } from '../../domain';
@@ -7,6 +7,7 @@ import { COMPACT_FONT_SCALE, createThemedStyles, MIN_TOUCH_TARGET, radius, spaci
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
@@ -53,11 +54,17 @@ export function StatePicker({
     const { width } = useWindowDimensions();
     const dropdownRef = useRef<IDropdownRef>(null);
     const [options, setOptions] = useState(() => createOptions(includeAll));
+    const [isSheetVisible, setIsSheetVisible] = useState(false);
     const emptyText = includeAll ? 'All states' : 'Choose a state';
     const valueText = value ? STATE_NAMES[value] : emptyText;
 
-    function openDialog(): void {
+    async function openDialog(): Promise<void> {
         Keyboard.dismiss();
+        // Dropdown wraps its list in one accessible view, whose rows VoiceOver cannot reach.
+        if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) {
+            setIsSheetVisible(true);
+            return;
+        }
         // Dropdown keeps the previous search results until it receives a new array.
         setOptions(createOptions(includeAll));
         dropdownRef.current?.open();
@@ -65,6 +72,7 @@ export function StatePicker({
 
     function selectOption(option: StateOption): void {
         dropdownRef.current?.close();
+        setIsSheetVisible(false);
         onChange(option.code);
     }
 
@@ -104,6 +112,7 @@ export function StatePicker({
 
     const renderOption = (option: StateOption): ReactElement => (
         <Touchable
+            key={option.name}
             role="radio"
             label={option.name}
             aria-checked={option.code === value}
@@ -151,6 +160,9 @@ export function StatePicker({
                 style={includeAll ? styles.filterSize : styles.formSize}
                 containerStyle={[styles.dialog, { width: Math.min(MAX_DIALOG_WIDTH, width - 2 * spacing.lg) }]}
             />
+            <Sheet visible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
+                <View>{options.map(renderOption)}</View>
+            </Sheet>
         </Field>
     );
 }

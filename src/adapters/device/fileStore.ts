@@ -12,7 +12,11 @@ export const fileStore: FileStore = {
     saveFile: (sourceUri, name) =>
         catchFailure(async () => {
             const destination = new File(Paths.document, name);
-            await new File(sourceUri).copy(destination, { overwrite: true });
+            const source = new File(sourceUri);
+            // A copy left in the cache would keep its GPS tags after the draft is gone, and need the space twice.
+            // Any other source is still in use: the compressor can return its own input.
+            if (source.uri.startsWith(Paths.cache.uri)) await source.move(destination, { overwrite: true });
+            else await source.copy(destination, { overwrite: true });
             return { status: 'saved', bytes: destination.size };
         }),
 

@@ -3,7 +3,7 @@ import type { CancelledResult, DeniedResult, FailedResult } from './results';
 export type MediaKind = 'photo' | 'video';
 
 export interface PickedMedia {
-    /** Temporary: copy it with `FileStore.saveFile`. */
+    /** Temporary: keep it with `FileStore.saveFile`. */
     uri: string;
     kind: MediaKind;
     /** Always a full type such as `image/jpeg`, which Android requires for an upload. */

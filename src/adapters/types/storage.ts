@@ -15,7 +15,7 @@ export type SaveFileResult = { status: 'saved'; bytes: number } | FailedResult;
 
 /** Files that survive restarts, addressed by relative name because iOS moves the documents directory on each update. */
 export interface FileStore {
-    /** Copies a picker or compressor result out of the purgeable cache, replacing any file named `name`. */
+    /** Takes a picker or compressor result out of the purgeable cache, replacing any file named `name`. */
     saveFile(sourceUri: string, name: string): Promise<SaveFileResult>;
     /** A URI for display or compression, or null when the file is absent. Must not be persisted. */
     getFileUri(name: string): Promise<string | null>;

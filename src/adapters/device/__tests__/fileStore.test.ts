@@ -4,7 +4,7 @@ const mockFileSizes = new Map();
 
 // Follows the documented contract: `copy` needs `overwrite` for an existing file, and both methods throw for an absent one.
 jest.mock('expo-file-system', () => ({
-    Paths: { document: 'file:///documents' },
+    Paths: { document: 'file:///documents', cache: { uri: 'file:///cache/' } },
     File: class {
         constructor(...segments) {
             this.uri = segments.join('/');
@@ -19,6 +19,10 @@ jest.mock('expo-file-system', () => ({
             if (!this.exists || (destination.exists && !options?.overwrite)) throw new Error('Unable to copy');
             mockFileSizes.set(destination.uri, this.size);
         }
+        async move(destination, options) {
+            await this.copy(destination, options);
+            this.delete();
+        }
         delete() {
             if (!mockFileSizes.delete(this.uri)) throw new Error('Unable to delete');
         }
@@ -30,9 +34,19 @@ beforeEach(() => {
     mockFileSizes.set('file:///cache/picked.jpg', 2048).set('file:///documents/saved.jpg', 100);
 });
 
-test('copies a picked file into the documents directory', async () => {
+test('saves a picked file in the documents directory', async () => {
     await fileStore.saveFile('file:///cache/picked.jpg', 'new.jpg');
     expect(await fileStore.getFileUri('new.jpg')).toBe('file:///documents/new.jpg');
+});
+
+test('leaves no copy of a picked file in the cache', async () => {
+    await fileStore.saveFile('file:///cache/picked.jpg', 'new.jpg');
+    expect(mockFileSizes.has('file:///cache/picked.jpg')).toBe(false);
+});
+
+test('keeps a source that is outside the cache', async () => {
+    await fileStore.saveFile('file:///documents/saved.jpg', 'new.jpg');
+    expect(await fileStore.getFileUri('saved.jpg')).not.toBeNull();
 });
 
 test('replaces a file of the same name', async () => {

@@ -48,6 +48,8 @@ export default function createConfig(): ExpoConfig {
         orientation: 'portrait',
         userInterfaceStyle: 'automatic',
         icon: './assets/icon.png',
+        // The root view shows between the splash screen and the first screen, and is otherwise white.
+        backgroundColor: NAVY,
         extra: { apiUrl: environment.API_URL },
         ios: {
             bundleIdentifier: process.env.IOS_BUNDLE_IDENTIFIER || DEFAULT_APP_ID,

@@ -40,7 +40,8 @@ CREATE TABLE ballparks (
     state state_code NOT NULL,
     lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
     lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
-    -- Set while a field that a user added is private; cleared when a home run there is approved.
+    -- Set while a field that a user added is private; cleared when a home run there is approved, and set again
+    -- when its last home run is purged.
     owner_account_id uuid REFERENCES accounts ON DELETE CASCADE,
     idempotency_key text,
     search_vector tsvector NOT NULL GENERATED ALWAYS AS (build_search_vector(name, alternate_name || ' ' || city, state)) STORED
@@ -73,3 +74,16 @@ CREATE TRIGGER ballparks_insert_trigger AFTER INSERT ON ballparks
     REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION record_ballpark_words();
 CREATE TRIGGER ballparks_update_trigger AFTER UPDATE ON ballparks
     REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION record_ballpark_words();
+
+-- The name of a field that a user added can hold a family's name, so its words do not outlive it.
+CREATE FUNCTION delete_unused_ballpark_words() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM ballpark_words
+    WHERE word = ANY (tsvector_to_array(OLD.search_vector))
+        AND NOT EXISTS (SELECT FROM ballparks WHERE search_vector @@ quote_literal(word)::tsquery);
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER ballparks_delete_trigger AFTER DELETE ON ballparks
+    FOR EACH ROW EXECUTE FUNCTION delete_unused_ballpark_words();

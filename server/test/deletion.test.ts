@@ -208,6 +208,29 @@ describe('the ballpark of a purged account', () => {
     });
 });
 
+describe('a field that a user added, after its last home run is purged', () => {
+    beforeEach(async () => {
+        await server.db.updateTable('ballparks').set({ name: 'Ortega Backyard' }).where('id', '=', content.ballpark.id).execute();
+        await server.request(content.owner).delete(`/players/${content.player.id}`).expect(204);
+        await server.runJobs();
+    });
+
+    test('is not public', async () => {
+        await server.request().get(`/ballparks/${content.ballpark.id}`).expect(404);
+    });
+
+    test('stays available to the account', async () => {
+        await server.request(content.owner).get(`/ballparks/${content.ballpark.id}`).expect(200);
+    });
+
+    test('is deleted with the account, search words included', async () => {
+        await deleteOwner();
+        await server.runJobs();
+
+        expect(await findStoredValues([content.ballpark.id, 'ortega', 'austin'])).toEqual(['austin']);
+    });
+});
+
 describe('the purge of one item', () => {
     beforeEach(async () => {
         await sendReports(server, content.targets.media, 1);

@@ -2,7 +2,7 @@ import findTimeZone from '@photostructure/tz-lookup';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { AppContext } from '../../context.ts';
-import type { Database } from '../../database/database.ts';
+import type { Database, DatabaseTransaction } from '../../database/database.ts';
 import { ApiError } from '../../errors.ts';
 import { isPositionInState } from '../../geography/stateBoundaries.ts';
 import type { Ballpark, BallparkInput } from '../../schemas/ballparks.schemas.ts';
@@ -61,4 +61,36 @@ export async function createBallpark(
         .executeTakeFirst();
     // No row is returned when a concurrent request with the same key inserted first.
     return toBallpark(insertedRow ?? (await selectExisting.executeTakeFirstOrThrow()));
+}
+
+/** Keeps `unpublishUnusedBallparks` from making the ballpark private before `transaction` adds its home run. */
+export async function lockBallpark(transaction: DatabaseTransaction, id: string): Promise<void> {
+    await transaction.selectFrom('ballparks').select('id').where('id', '=', id).forKeyShare().execute();
+}
+
+/**
+ * A field that a user added can be a family's home. Without a home run, it becomes private to the account that had the
+ * last one there, which can submit there again, and it is deleted with that account.
+ */
+export async function unpublishUnusedBallparks(
+    transaction: DatabaseTransaction,
+    accountIdsByBallparkId: Map<string, string>
+): Promise<void> {
+    const addedBallparks = await transaction
+        .selectFrom('ballparks')
+        .select('id')
+        .where('id', '=', sql<string>`ANY(${[...accountIdsByBallparkId.keys()]})`)
+        .where('sourceId', 'is', null)
+        .where('ownerAccountId', 'is', null)
+        .orderBy('id')
+        .forUpdate()
+        .execute();
+    for (const { id } of addedBallparks) {
+        await transaction
+            .updateTable('ballparks')
+            .set({ ownerAccountId: accountIdsByBallparkId.get(id), idempotencyKey: null })
+            .where('id', '=', id)
+            .where(({ not, exists, selectFrom }) => not(exists(selectFrom('homeRuns').where('ballparkId', '=', id))))
+            .execute();
+    }
 }

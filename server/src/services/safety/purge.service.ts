@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 
 import type { AppContext } from '../../context.ts';
 import type { Database, DatabaseTransaction } from '../../database/database.ts';
+import { unpublishUnusedBallparks } from '../ballparks/ballparks.service.ts';
 import { deleteMediaFiles } from '../media/mediaFiles.service.ts';
 import { deleteRateLimits } from '../rateLimits.service.ts';
 
@@ -59,22 +60,13 @@ async function purgeMedia({ db, storage }: AppContext): Promise<unknown[]> {
     return errors;
 }
 
-/** A field that a user added can be a family's home, so it is deleted with the last account that has a home run there. */
 async function deleteHomeRunRows(transaction: DatabaseTransaction, ids: string[]): Promise<void> {
-    const rows = await transaction
+    const homeRuns = await transaction
         .deleteFrom('homeRuns')
-        .using('accounts')
-        .whereRef('accounts.id', '=', 'homeRuns.accountId')
-        .where('homeRuns.id', 'in', ids)
-        .returning(['ballparkId', 'accounts.deletedAt as accountDeletedAt'])
+        .where('id', 'in', ids)
+        .returning(['ballparkId', 'accountId'])
         .execute();
-    const ballparkIds = rows.filter((row) => row.accountDeletedAt !== null).map((row) => row.ballparkId);
-    await transaction
-        .deleteFrom('ballparks')
-        .where('id', '=', sql<string>`ANY(${ballparkIds})`)
-        .where('sourceId', 'is', null)
-        .where(({ not, exists, selectFrom }) => not(exists(selectFrom('homeRuns').whereRef('ballparkId', '=', 'ballparks.id'))))
-        .execute();
+    await unpublishUnusedBallparks(transaction, new Map(homeRuns.map(({ ballparkId, accountId }) => [ballparkId, accountId])));
 }
 
 async function purgeHomeRuns(db: Database): Promise<void> {

@@ -13,7 +13,7 @@ import {
 } from '../../domain/index.ts';
 import { ApiError } from '../../errors.ts';
 import type { HomeRunInput } from '../../schemas/submissions.schemas.ts';
-import { getVisibleBallpark } from '../ballparks/ballparks.service.ts';
+import { getVisibleBallpark, lockBallpark } from '../ballparks/ballparks.service.ts';
 import { type CheckInColumns, getRemainingCheckIn, NO_CHECK_IN, validateCheckIn } from './checkIn.service.ts';
 import type { HomeRunRow } from './homeRunOwnership.service.ts';
 
@@ -83,6 +83,7 @@ export async function validateHomeRunInput(
         .where('deletedAt', 'is', null)
         .executeTakeFirst();
     if (!player) throw new ApiError('player_not_found', `The account has no player with id ${playerId}`);
+    await lockBallpark(transaction, ballparkId);
     const ballpark = await getVisibleBallpark(transaction, ballparkId, accountId);
     validateDate(date, getLocalDate(now, ballpark.timeZone), player.birthYear);
     const distanceFt = measureDistanceFt(input, ballpark);

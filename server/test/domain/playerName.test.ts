@@ -5,6 +5,8 @@ import { getDisplayName, isValidName, MAX_NAME_LENGTH, normalizeText } from '../
 describe('getDisplayName', () => {
     it.each([
         ['Sam', 'Rivera', 'Sam R.'],
+        ['Sam Rivera', 'rivera', 'Sam R.'],
+        ['Ashlee', 'Lee', 'Ashlee L.'],
         ['Zoë', "O'Brien", 'Zoë O.'],
         ['Luis', 'de la Cruz', 'Luis D.'],
         ['Mary-Kate', 'álvarez', 'Mary-Kate Á.'],
@@ -23,18 +25,33 @@ describe('normalizeText', () => {
         expect(normalizeText(' \tde  la\u00a0Cruz\n')).toBe('de la Cruz');
     });
 
+    it('removes the direction controls and zero-width spaces of pasted text', () => {
+        expect(normalizeText('\u202aJosé\u200b\u202c')).toBe('José');
+    });
+
     it('composes a combining accent', () => {
         expect(normalizeText('Zoe\u0308')).toBe('Zo\u00eb');
     });
 });
 
 describe('isValidName', () => {
-    it.each(["O'Brien", 'O’Brien', 'Zoë', 'de la Cruz', 'Smith-Jones', 'Griffey, Jr.', 'J.T.', 'प्रिया', '大谷'])(
-        'accepts %s',
-        (name) => {
-            expect(isValidName(name)).toBe(true);
-        }
-    );
+    it.each([
+        "O'Brien",
+        'O’Brien',
+        'Zoë',
+        'de la Cruz',
+        'Smith-Jones',
+        'Griffey, Jr.',
+        'J.T.',
+        'प्रिया',
+        '大谷',
+        'علی\u200cرضا',
+        'ジョン・ポール',
+        'D´Andre',
+        'Ana–Lu',
+    ])('accepts %s', (name) => {
+        expect(isValidName(name)).toBe(true);
+    });
 
     it.each(['', "-'.", 'Sam 555-0100', '<b>Sam</b>', 'sam@example.com', 'Sam ⚾'])('rejects "%s"', (name) => {
         expect(isValidName(name)).toBe(false);

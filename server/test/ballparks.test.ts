@@ -38,6 +38,8 @@ describe('search by text', () => {
         ['transposed letters', 'memorial prak'],
         ['a missing letter', 'memrial'],
         ['a misspelled state', 'memorial colorodo'],
+        ['a field number and a ZIP code', 'memorial park field #4, canon city, CO 81212'],
+        ['a league', 'oneill little league'],
         ['generic words that the name lacks', 'oneill baseball complex'],
     ])('matches %s', async (_description, q) => {
         await createBallpark(server);
@@ -48,6 +50,12 @@ describe('search by text', () => {
     test('treats "Saint" and "St." as one word', async () => {
         await createBallpark(server, { name: 'St. Mary Field' });
         expect(await searchNames({ q: 'saint mary' })).toEqual(['St. Mary Field']);
+    });
+
+    test('finds a name that is typed with a space after "Mc"', async () => {
+        await createBallpark(server, { name: 'McAllister Park' });
+
+        expect(await searchNames({ q: 'mc allister' })).toEqual(['McAllister Park']);
     });
 
     test('requires every word', async () => {
@@ -108,9 +116,15 @@ describe('search by position', () => {
         expect(await searchNames({ lat: 61, lng: -150 })).toEqual(['East', 'North']);
     });
 
-    test.each([90, -90])('accepts latitude %d', async (lat) => {
+    test.each([90, -90, 5e-324])('accepts latitude %d', async (lat) => {
         await createBallpark(server);
         expect(await search({ lat, lng: 0 })).toHaveLength(1);
+    });
+
+    test('treats an empty position as none', async () => {
+        await createBallpark(server);
+
+        expect(await search({ q: 'riverside', lat: '', lng: '' })).toMatchObject([{ distanceM: null }]);
     });
 
     test('refuses a request without text or position', async () => {

@@ -102,6 +102,14 @@ describe('GET /leaderboard', () => {
         ]);
     });
 
+    it('treats empty parameters as absent', async () => {
+        const { id } = await addHomeRun();
+
+        const { body } = await server.request().get('/leaderboard?division&state&game&sort&cursor').expect(200);
+
+        expect(body.items).toMatchObject([{ id }]);
+    });
+
     it('rejects an unknown division', async () => {
         const { body } = await server.request().get('/leaderboard?division=15U').expect(400);
         expect(body.code).toBe('invalid_request');

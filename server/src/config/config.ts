@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import { z } from 'zod';
 
+import { omitEmptyValues } from '../utils/omitEmptyValues.ts';
+
 /** The directory of the server's package.json; the same for `src/` and the compiled `dist/`. */
 export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -83,8 +85,9 @@ export class StartupError extends Error {}
 
 /** Validates environment variables. An empty value counts as unset. */
 export function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: NodeJS.ProcessEnv): z.infer<Schema> {
-    const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+    const variables = omitEmptyValues(environment);
     const result = schema.safeParse(variables, { error: (issue) => (issue.input === undefined ? 'is required' : undefined) });
-    if (!result.success) throw new StartupError(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
-    return result.data;
+    if (result.success) return result.data;
+    const problems = result.error.issues.map((issue) => `  ${[...issue.path.slice(0, 1), issue.message].join(': ')}`);
+    throw new StartupError(['Invalid environment variables:', ...problems].join('\n'));
 }

@@ -6,6 +6,7 @@ import { authorizeRequest } from '../middleware/authorize.ts';
 import { parseRequestPart } from '../middleware/validate.ts';
 import type { Operation } from '../schemas/operation.ts';
 import type { SessionAccount } from '../services/accounts/sessions.service.ts';
+import { omitEmptyValues } from '../utils/omitEmptyValues.ts';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
@@ -39,7 +40,7 @@ export class ApiRouter {
             const input = {
                 account: await authorizeRequest(this.context, request, operation.access),
                 params: parseRequestPart('path', operation.params, request.params),
-                query: parseRequestPart('query', operation.query, request.query),
+                query: parseRequestPart('query', operation.query, omitEmptyValues(request.query)),
                 headers: parseRequestPart('headers', operation.headers, request.headers),
                 body: parseRequestPart('body', operation.body, request.body),
                 request,

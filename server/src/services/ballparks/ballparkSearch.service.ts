@@ -101,12 +101,17 @@ export function findNearestBallparks(
         .execute();
 }
 
+/** To about a centimeter. PostgreSQL raises an underflow error in the trigonometry of a value such as 1e-320. */
+function roundDegrees(degrees: number): number {
+    return Number(degrees.toFixed(7));
+}
+
 export async function searchBallparks(
     db: Database,
     { q, lat, lng }: BallparkQuery,
     accountId: string | undefined
 ): Promise<BallparkResult[]> {
-    const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
+    const position = lat === undefined || lng === undefined ? undefined : { lat: roundDegrees(lat), lng: roundDegrees(lng) };
     const toResult = (row: BallparkRow): BallparkResult => ({
         ...toBallpark(row),
         distanceM: position ? Math.round(getDistanceM(position, row)) : null,

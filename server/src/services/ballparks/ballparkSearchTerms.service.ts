@@ -20,10 +20,12 @@ const SYNONYM_GROUPS = [
 
 /** Words that people add to a name that does not contain them. */
 const GENERIC_WORDS = new Set(
-    'and at ball ballfield ballfields ballpark baseball complex diamond field fields in near of park softball stadium the'.split(
-        ' '
-    )
+    `and at ball ballfield ballfields ballpark baseball complex diamond field fields in league little near of park pk softball
+    sports stadium the usa youth`.split(/\s+/)
 );
+/** A field number or a ZIP code. */
+const NUMBER_PATTERN = /^\d+$/;
+const MAX_NAME_PARTICLE_LENGTH = 2;
 
 const STATE_WORDS = STATE_CODES.map((code) => ({ code, words: `${code} ${STATE_NAMES[code]}`.toLowerCase().split(' ') }));
 
@@ -42,8 +44,8 @@ function findStateCodes(matchesWord: (stateWord: string) => boolean): string[] {
 function createTerm(word: string, prefixCount: number, previousWord: string | undefined): SearchTerm {
     const synonyms = SYNONYM_GROUPS.find((group) => group.includes(word))?.filter((synonym) => !synonym.startsWith(word)) ?? [];
     const stateCodes = findStateCodes((stateWord) => stateWord.startsWith(word));
-    // "O'Fallon" is stored as one word, and is also typed as "o fallon".
-    const joinedWords = previousWord?.length === 1 ? [previousWord + word] : [];
+    // "O'Fallon" and "McAllister" are stored as one word, and are also typed as "o fallon" and "mc allister".
+    const joinedWords = previousWord && previousWord.length <= MAX_NAME_PARTICLE_LENGTH ? [previousWord + word] : [];
     return {
         word,
         alternatives: [...synonyms, ...stateCodes, ...joinedWords],
@@ -63,7 +65,7 @@ export async function parseTerms(db: Database, text: string): Promise<SearchTerm
 }
 
 export function removeGenericTerms(terms: SearchTerm[]): SearchTerm[] {
-    return terms.filter(({ word }) => !GENERIC_WORDS.has(word));
+    return terms.filter(({ word }) => !GENERIC_WORDS.has(word) && !NUMBER_PATTERN.test(word));
 }
 
 /** Every spelling that is one deletion, transposition, substitution or insertion away from `word`. */

@@ -26,7 +26,7 @@ async function populateAccount() {
         .post(`/review/homeruns/${rejectedHomeRun.id}/reject`)
         .send({ revision: 1, reason: 'Reject text' })
         .expect(204);
-    await enqueueConversion(server.db, upload.id, 'photo');
+    await enqueueConversion(server.db, upload.id, 'photo', 1);
     await client.post('/auth/code').send({ phone: owner.phone }).expect(204);
     await client.post('/devices').send({ token: 'device-token', platform: 'ios' }).expect(204);
     await client.post(`/homeruns/${homeRun.id}/witness-requests`).send({ phone: '512-555-0142' }).expect(201);

@@ -24,6 +24,9 @@ export const system: System = {
         return () => document.removeEventListener('visibilitychange', reportForeground);
     },
 
+    // A browser tab keeps running behind a dark screen.
+    setKeepAwake: () => undefined,
+
     async openSettings() {
         deviceLog.openedSettingsCount += 1;
         showNotice('Settings', 'A phone opens its settings for Big Fly here.');

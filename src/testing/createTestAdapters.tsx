@@ -52,6 +52,7 @@ export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters 
         connectivity: { subscribeToOnline: subscribe },
         system: {
             subscribeToForeground: subscribe,
+            setKeepAwake: () => undefined,
             openSettings: async () => undefined,
             createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
         },

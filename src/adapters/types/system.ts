@@ -14,6 +14,8 @@ export interface Connectivity {
 export interface System {
     /** Reports each return from the background. */
     subscribeToForeground(listener: () => void): Unsubscribe;
+    /** Stops the screen from locking by itself, which would suspend the app. */
+    setKeepAwake(isEnabled: boolean): void;
     /** Opens this app's page in the system settings. */
     openSettings(): Promise<void>;
     /** A random UUID. */

@@ -8,7 +8,7 @@ import { restorePendingPick } from './draftMedia';
 import { loadDrafts, trackWrite } from './draftPersistence';
 import { attendedDraftChanged } from './draftsSlice';
 import { eraseDraftContext } from './draftStorage';
-import { startQueue } from './queue/startQueue';
+import { selectHasDueTasks, startQueue } from './queue/startQueue';
 
 /** Calls `listener` with the current value, and again with the previous one whenever it changes. */
 function watchState<Value>(
@@ -41,13 +41,15 @@ export function startDraftSync(store: AppStore, { storage, system }: Adapters): 
         if (accountId) void restoreDrafts(accountId);
     }
 
-    function resumeInBackground(): void {
+    function resumeUnattended(): void {
         store.dispatch(attendedDraftChanged(null));
         store.dispatch(requeueFailedDrafts());
     }
 
     startQueue(store);
+    // A suspended upload or compression starts again from zero, so one that outlasts the auto-lock time would never finish.
+    watchState(store, selectHasDueTasks, (hasDueTasks) => system.setKeepAwake(hasDueTasks));
     watchState(store, (state) => selectAccount(state)?.id, switchAccount);
-    watchState(store, selectIsOnline, resumeInBackground);
-    system.subscribeToForeground(resumeInBackground);
+    watchState(store, selectIsOnline, resumeUnattended);
+    system.subscribeToForeground(resumeUnattended);
 }

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as ExpoHaptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 
@@ -11,6 +12,7 @@ import { system } from '../system';
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));
 
 test.each([
@@ -24,12 +26,24 @@ test.each([
     expect(listener).toHaveBeenCalledWith(expected);
 });
 
-test('reports only a return to the foreground', () => {
+test.each([
+    [['inactive', 'background', 'active'], 1],
+    [['background', 'inactive', 'active', 'inactive', 'active'], 1],
+    [['inactive', 'active'], 0],
+])('app states %j give %i foreground events', (states, expectedCount) => {
     const listener = jest.fn();
     const addEventListener = jest.spyOn(AppState, 'addEventListener');
     system.subscribeToForeground(listener);
-    ['inactive', 'background', 'active'].forEach(addEventListener.mock.lastCall[1]);
-    expect(listener).toHaveBeenCalledTimes(1);
+    states.forEach(addEventListener.mock.lastCall[1]);
+    expect(listener).toHaveBeenCalledTimes(expectedCount);
+});
+
+test.each([
+    [true, 'activateKeepAwakeAsync'],
+    [false, 'deactivateKeepAwake'],
+])('setKeepAwake(%s) calls %s', (isEnabled, functionName) => {
+    system.setKeepAwake(isEnabled);
+    expect(KeepAwake[functionName]).toHaveBeenCalledTimes(1);
 });
 
 test('a missing haptic engine does not throw', () => {

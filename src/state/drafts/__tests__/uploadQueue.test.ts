@@ -139,6 +139,16 @@ describe('uploading', () => {
         expect(app.getUpload(draftId)?.status).toBe('ready');
     });
 
+    test('keeps the screen awake until the upload ends', async () => {
+        const adapters = createTestAdapters();
+        const setKeepAwake = jest.spyOn(adapters.system, 'setKeepAwake');
+        const app = await launchApp({ adapters });
+
+        await app.createDraft();
+
+        expect(setKeepAwake.mock.calls).toEqual([[false], [true], [false]]);
+    });
+
     test('stores one upload when a response is lost', async () => {
         const app = await launchApp();
         app.server.injectFaults('POST /media', 'lost');

@@ -38,6 +38,10 @@ function getDueTasks(state: RootState): Task[] {
     return Object.values(selectDraftsById(state)).flatMap((draft) => getDraftTasks(draft, selectIsOnline(state)));
 }
 
+export function selectHasDueTasks(state: RootState): boolean {
+    return getDueTasks(state).length > 0;
+}
+
 /**
  * Runs the tasks that the stored state of the drafts calls for, and aborts those that it no longer does. The queue has no
  * state of its own to lose, so it resumes after a restart.

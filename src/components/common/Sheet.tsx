@@ -50,7 +50,7 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'vi
                 style={[
                     styles.sheet,
                     { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom },
-                    !isMotionReduced && animations.rise,
+                    !isMotionReduced && animations.slideIn,
                 ]}
             >
                 <View style={styles.header}>
@@ -67,7 +67,7 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'vi
 }
 
 const animations = css.create({
-    rise: {
+    slideIn: {
         animationName: css.keyframes({ from: { transform: [{ translateY: 64 }] }, to: { transform: [{ translateY: 0 }] } }),
         animationDuration: 240,
         animationTimingFunction: 'ease-out',

@@ -3,7 +3,7 @@ import { selectIsOnline } from '../network/networkSlice';
 import type { AppThunk } from '../store';
 import { saveRecentBallpark } from './draftContext';
 import { getRevisedHomeRunId } from './draftCreation';
-import { isUnansweredUpload, restartUpload, retryUploads } from './draftMedia';
+import { hasConnectionError, restartUpload, retryUploads } from './draftMedia';
 import { updateDraft } from './draftPersistence';
 import { findValidFix, getCheckInTarget, getLatestDate, getValidCheckIn, isSubmitted } from './draftRules';
 import type { Draft, DraftBallpark, DraftStep } from './draftSchema';
@@ -65,7 +65,7 @@ export function reopenDraft(draftId: string, step: DraftStep): AppThunk<Promise<
 export function requeueFailedDrafts(): AppThunk<void> {
     return (dispatch, getState) => {
         for (const { id, send, media } of selectDrafts(getState()).filter(isSubmitted)) {
-            media.filter(isUnansweredUpload).forEach((item) => void dispatch(restartUpload(id, item)));
+            media.filter(hasConnectionError).forEach((item) => void dispatch(restartUpload(id, item)));
             if (send.status === 'failed') void dispatch(updateDraft(id, () => ({ send: { status: 'queued' } })));
         }
     };

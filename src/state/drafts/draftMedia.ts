@@ -9,7 +9,7 @@ import { progressChanged, selectDraft, selectDrafts } from './draftsSlice';
 /** Why a picked item was not added. All but `file_not_saved` are also API error codes. */
 export type MediaRejection = 'media_count_invalid' | 'photo_too_large' | 'video_too_long' | 'file_not_saved';
 
-/** The room left under the limit of four photos or one video, or null when there is none. */
+/** The remaining capacity under the limit of four photos or one video, or null when there is none. */
 export function getPickOptions(media: DraftMedia[]): PickOptions | null {
     if (media.length === 0) return { kinds: ['photo', 'video'], maxCount: MAX_PHOTO_COUNT };
     if (media.length >= MAX_PHOTO_COUNT || media.some(({ kind }) => kind === 'video')) return null;
@@ -22,7 +22,7 @@ export function getFileName(id: string, mimeType: string): string {
     return `${id}.${subtype === 'quicktime' ? 'mov' : subtype.replace(/\W/g, '')}`;
 }
 
-function hasRoomFor(draft: Draft | undefined, kind: MediaKind): boolean {
+function hasCapacityFor(draft: Draft | undefined, kind: MediaKind): boolean {
     return draft !== undefined && !isSubmitted(draft) && (getPickOptions(draft.media)?.kinds.includes(kind) ?? false);
 }
 
@@ -37,8 +37,8 @@ function changeMedia(draftId: string, getMedia: (media: DraftMedia[]) => DraftMe
 function addMediaItem(draftId: string, picked: PickedMedia): AppThunk<Promise<MediaRejection | null>> {
     return async (dispatch, getState, { adapters: { fileStore, system } }) => {
         const { kind, mimeType } = picked;
-        const hasRoom = (): boolean => hasRoomFor(selectDraft(getState(), draftId), kind);
-        if (!hasRoom()) return 'media_count_invalid';
+        const hasCapacity = (): boolean => hasCapacityFor(selectDraft(getState(), draftId), kind);
+        if (!hasCapacity()) return 'media_count_invalid';
         if (kind === 'photo' && (picked.bytes ?? 0) > MAX_PHOTO_BYTES) return 'photo_too_large';
         // A recording that the camera stops at the limit runs a fraction of a second past it.
         if (Math.floor(picked.durationS ?? 0) > MAX_VIDEO_DURATION_S) return 'video_too_long';
@@ -47,7 +47,7 @@ function addMediaItem(draftId: string, picked: PickedMedia): AppThunk<Promise<Me
         const name = getFileName(id, mimeType);
         const saved = await fileStore.saveFile(picked.uri, name);
         if (saved.status === 'failed') return 'file_not_saved';
-        if (!hasRoom()) {
+        if (!hasCapacity()) {
             await fileStore.deleteFile(name);
             return 'media_count_invalid';
         }
@@ -95,7 +95,7 @@ export function updateMediaItem(draftId: string, mediaId: string, changes: Parti
     }));
 }
 
-/** Uploads the local copy again, with a new allowance of retries. */
+/** Uploads the local copy again, with the failure count reset. */
 export function restartUpload(draftId: string, { id }: DraftMedia): AppThunk<Promise<boolean>> {
     return (dispatch) => {
         dispatch(progressChanged({ mediaId: id, fraction: 0 }));
@@ -103,7 +103,7 @@ export function restartUpload(draftId: string, { id }: DraftMedia): AppThunk<Pro
     };
 }
 
-export function isUnansweredUpload({ upload }: DraftMedia): boolean {
+export function hasConnectionError({ upload }: DraftMedia): boolean {
     return upload.status === 'failed' && (upload.code === 'network_error' || upload.code === 'timeout');
 }
 

@@ -5,7 +5,7 @@ import { getFileName, restartUpload, updateMediaItem } from '../draftMedia';
 import type { DraftMedia, UploadState } from '../draftSchema';
 import { progressChanged } from '../draftsSlice';
 import { postMedia } from './postMedia';
-import { isTransientError, toTaskError, waitFor } from './task';
+import { isTransientError, toTaskError, waitForDelay } from './task';
 
 /** One entry per retry. */
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
@@ -68,7 +68,7 @@ export function uploadFile(draftId: string, item: DraftMedia, failureCount: numb
             if (!isTransientError(error) || error.code === 'upload_quota_exceeded') return { status: 'failed', code: error.code };
 
             const retryDelayMs = RETRY_DELAYS_MS[failureCount];
-            await waitFor(retryDelayMs ?? OFFLINE_DETECTION_MS, signal);
+            await waitForDelay(retryDelayMs ?? OFFLINE_DETECTION_MS, signal);
             if (signal.aborted) return null;
             return retryDelayMs ? { status: 'uploading', failureCount: failureCount + 1 } : { status: 'failed', code: error.code };
         });
@@ -96,7 +96,7 @@ export function refreshUpload(draftId: string, item: DraftMedia): AppThunk<Promi
 /** The file is already on the server, so a failed poll costs no retry: the next one follows. */
 export function pollUpload(draftId: string, item: DraftMedia, signal: AbortSignal): AppThunk<Promise<void>> {
     return async (dispatch) => {
-        await waitFor(POLL_INTERVAL_MS, signal);
+        await waitForDelay(POLL_INTERVAL_MS, signal);
         if (!signal.aborted) await dispatch(refreshUpload(draftId, item)).catch(() => false);
     };
 }

@@ -1,7 +1,7 @@
 import { type ApiError, isApiError } from '../../api';
 
 /** Resolves after `durationMs`, or as soon as `signal` aborts. */
-export function waitFor(durationMs: number, signal: AbortSignal): Promise<void> {
+export function waitForDelay(durationMs: number, signal: AbortSignal): Promise<void> {
     return new Promise((resolve) => {
         if (signal.aborted) return resolve();
         const timer = setTimeout(finishWait, durationMs);

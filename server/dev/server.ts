@@ -8,7 +8,7 @@ import { configSchema, parseEnvironment, pathSchema } from '../src/config/config
 import { loadEnvironment, LOCAL_DATABASE_URL } from '../src/config/environment.ts';
 import type { AppContext } from '../src/context.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
-import { runMain, serve } from '../src/lifecycle.ts';
+import { runMain, serveApp } from '../src/lifecycle.ts';
 import { importBallparkFile, loadStarterBallparks } from '../src/services/ballparks/ballparkImport.service.ts';
 import { createDatabaseIfAbsent } from './databases.ts';
 import { createDevRouter } from './devRouter.ts';
@@ -58,7 +58,7 @@ await runMain(async () => {
         console.log(`Importing ${config.BALLPARK_FILE}`);
         await importBallparkFile(context.db, config.BALLPARK_FILE);
     }
-    await serve(context, createApp(context, createDevRouter(context)));
+    await serveApp(context, createApp(context, createDevRouter(context)));
     console.log(`Big Fly API at ${config.PUBLIC_URL}`);
     for (const [name, { phone }] of Object.entries(TEST_ACCOUNTS)) console.log(`Test login (${name}): ${phone}`);
 });

@@ -44,7 +44,7 @@ export function stopOnSignal({ logger, pool }: AppContext, stop: () => Promise<u
     process.on('SIGTERM', shutDown).on('SIGINT', shutDown);
 }
 
-async function listen({ config }: AppContext, app: Express): Promise<Server> {
+async function startHttpServer({ config }: AppContext, app: Express): Promise<Server> {
     const server = app.listen(config.PORT, config.HOST);
     server.requestTimeout = REQUEST_TIMEOUT_MS;
     server.timeout = IDLE_SOCKET_TIMEOUT_MS;
@@ -67,8 +67,8 @@ async function closeServer(server: Server): Promise<void> {
 }
 
 /** Serves `app`, with a worker in the same process unless RUN_WORKER is false, until a signal arrives. */
-export async function serve(context: AppContext, app: Express): Promise<void> {
-    const server = await listen(context, app);
+export async function serveApp(context: AppContext, app: Express): Promise<void> {
+    const server = await startHttpServer(context, app);
     const worker = context.config.RUN_WORKER ? await startWorker(context) : undefined;
     stopOnSignal(context, () => Promise.all([closeServer(server), worker?.stop()]));
     context.logger.info({ address: server.address() }, 'Listening');

@@ -9,13 +9,13 @@ const NEW_FIELD = { name: 'Hillcrest Field', city: 'Austin', state: 'TX', ...AUS
 
 const server = useTestServer();
 
-async function search(query, account?) {
+async function searchBallparks(query, account?) {
     const response = await server.request(account).get('/ballparks').query(query).expect(200);
     return response.body.items;
 }
 
 async function searchNames(query, account?) {
-    return (await search(query, account)).map(({ name }) => name);
+    return (await searchBallparks(query, account)).map(({ name }) => name);
 }
 
 function postBallpark(account, fields = {}) {
@@ -107,7 +107,7 @@ describe('search by position', () => {
     test('lists ballparks by distance', async () => {
         await createBallpark(server, { name: 'Far', ...DALLAS });
         await createBallpark(server, { name: 'Near', lat: AUSTIN.lat + 0.01 });
-        expect(await search(AUSTIN)).toMatchObject([{ name: 'Near', distanceM: 1112 }, { name: 'Far' }]);
+        expect(await searchBallparks(AUSTIN)).toMatchObject([{ name: 'Near', distanceM: 1112 }, { name: 'Far' }]);
     });
 
     test('measures on the ground, where a degree of longitude is shorter than one of latitude', async () => {
@@ -118,13 +118,13 @@ describe('search by position', () => {
 
     test.each([90, -90, 5e-324])('accepts latitude %d', async (lat) => {
         await createBallpark(server);
-        expect(await search({ lat, lng: 0 })).toHaveLength(1);
+        expect(await searchBallparks({ lat, lng: 0 })).toHaveLength(1);
     });
 
     test('treats an empty position as none', async () => {
         await createBallpark(server);
 
-        expect(await search({ q: 'riverside', lat: '', lng: '' })).toMatchObject([{ distanceM: null }]);
+        expect(await searchBallparks({ q: 'riverside', lat: '', lng: '' })).toMatchObject([{ distanceM: null }]);
     });
 
     test('refuses a request without text or position', async () => {

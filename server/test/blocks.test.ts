@@ -3,7 +3,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { hidePlayer, restorePlayer } from '../src/services/status.service.ts';
 import { createAccount, createPlayer } from './support/factories.ts';
 import { runTransition } from './support/homeRuns.ts';
-import { createPublicContent, listAllItems } from './support/moderation.ts';
+import { createPublicContent } from './support/moderation.ts';
+import { listAllItems } from './support/pagination.ts';
 import { useTestServer } from './support/testServer.ts';
 
 const server = useTestServer();
@@ -19,7 +20,7 @@ function blockPlayer(playerId = player.id) {
 }
 
 function listBlocks(caller = account) {
-    return listAllItems(server, caller, '/blocks');
+    return listAllItems(server, '/blocks', { caller });
 }
 
 test('blocking twice lists the player once', async () => {

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { getPlayerTotals } from '../src/services/players/playerStats.service.ts';
 import { deleteHomeRun, hideHomeRun, restoreHomeRun } from '../src/services/status.service.ts';
@@ -35,7 +35,7 @@ async function markRevealed(viewer, items) {
 }
 
 describe('cards', () => {
-    it.each([
+    test.each([
         ['multiHRDay-1', { date: '2026-06-06' }],
         ['statesPlayed-2', { date: '2026-06-07', state: 'OK' }],
         ['longestFt-125', { date: '2026-06-07', distanceFt: 125, gameType: 'practice' }],
@@ -45,18 +45,18 @@ describe('cards', () => {
         expect((await fetchReveals()).map((reveal) => reveal.cardId)).toEqual(['careerHR-1', cardId]);
     });
 
-    it('reports the progress of a locked card', async () => {
+    test('reports the progress of a locked card', async () => {
         await addHomeRun();
         await addHomeRun();
         expect(await fetchCard('careerHR-3')).toEqual({ cardId: 'careerHR-3', earnedOn: null, progress: 2 });
     });
 
-    it('counts three home runs on one date as one multi-home-run day', async () => {
+    test('counts three home runs on one date as one multi-home-run day', async () => {
         for (let index = 0; index < 3; index++) await addHomeRun();
         expect((await fetchCard('multiHRDay-3')).progress).toBe(1);
     });
 
-    it('keeps the earned date when the source is deleted and the threshold still holds', async () => {
+    test('keeps the earned date when the source is deleted and the threshold still holds', async () => {
         const source = await addHomeRun({ distanceFt: 130 });
         await backdateCards();
         await addHomeRun({ distanceFt: 140 });
@@ -64,13 +64,13 @@ describe('cards', () => {
         expect((await fetchCard('longestFt-125')).earnedOn).toBe('2026-06-07');
     });
 
-    it('shows a card as locked while its home run is hidden', async () => {
+    test('shows a card as locked while its home run is hidden', async () => {
         await addHomeRun();
         await runTransition(server, hideHomeRun, (await addHomeRun({ distanceFt: 130 })).id);
         expect(await fetchCard('longestFt-125')).toEqual({ cardId: 'longestFt-125', earnedOn: null, progress: 110 });
     });
 
-    it('restores a card with its earned date', async () => {
+    test('restores a card with its earned date', async () => {
         const { id } = await addHomeRun();
         await backdateCards();
         await runTransition(server, hideHomeRun, id);
@@ -78,7 +78,7 @@ describe('cards', () => {
         expect((await fetchCard('careerHR-1')).earnedOn).toBe('2026-06-07');
     });
 
-    it('counts only publicly shown cards in the totals', async () => {
+    test('counts only publicly shown cards in the totals', async () => {
         await addHomeRun({ distanceFt: 130 });
         await runTransition(server, hideHomeRun, (await addHomeRun({ distanceFt: 300 })).id);
         const totals = await getPlayerTotals(server.db, [player.id]);
@@ -87,31 +87,31 @@ describe('cards', () => {
 });
 
 describe('card reveals', () => {
-    it('lists a new card for its owner only', async () => {
+    test('lists a new card for its owner only', async () => {
         await addHomeRun();
         expect(await fetchReveals()).toEqual([{ playerId: player.id, cardId: 'careerHR-1', displayName: 'Sam R.' }]);
         expect(await fetchReveals(await createAccount(server))).toEqual([]);
     });
 
-    it('removes only the cards that were marked', async () => {
+    test('removes only the cards that were marked', async () => {
         await addHomeRun({ distanceFt: 130 });
         await markRevealed(account, [{ playerId: player.id, cardId: 'careerHR-1' }]);
         expect((await fetchReveals()).map((reveal) => reveal.cardId)).toEqual(['longestFt-125']);
     });
 
-    it("ignores another account's marks", async () => {
+    test("ignores another account's marks", async () => {
         await addHomeRun();
         await markRevealed(await createAccount(server), await fetchReveals());
         expect(await fetchReveals()).toHaveLength(1);
     });
 
-    it('withholds a card while its home run is hidden', async () => {
+    test('withholds a card while its home run is hidden', async () => {
         await addHomeRun();
         await runTransition(server, hideHomeRun, (await addHomeRun({ distanceFt: 130 })).id);
         expect((await fetchReveals()).map((reveal) => reveal.cardId)).toEqual(['careerHR-1']);
     });
 
-    it('does not reveal a restored card again', async () => {
+    test('does not reveal a restored card again', async () => {
         const { id } = await addHomeRun();
         await markRevealed(account, await fetchReveals());
         await runTransition(server, hideHomeRun, id);
@@ -119,7 +119,7 @@ describe('card reveals', () => {
         expect(await fetchReveals()).toEqual([]);
     });
 
-    it('reveals a revoked card that is earned again', async () => {
+    test('reveals a revoked card that is earned again', async () => {
         const { id } = await addHomeRun();
         await markRevealed(account, await fetchReveals());
         await runTransition(server, deleteHomeRun, id);

@@ -1,10 +1,10 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { MIN_COUNT_FOR_PERCENTILE } from '../src/domain/index.ts';
 import { getTopPercent } from '../src/services/leaderboards/ranks.service.ts';
 import { deleteHomeRun, hideHomeRun, hidePlayer } from '../src/services/status.service.ts';
 import { createAccount, createBallpark, createPendingHomeRun, createPins, createPlayer } from './support/factories.ts';
-import { attachPhoto, createApprovedHomeRun, runTransition } from './support/homeRuns.ts';
+import { insertPhotoRow, createApprovedHomeRun, runTransition } from './support/homeRuns.ts';
 import { useTestServer } from './support/testServer.ts';
 
 const server = useTestServer();
@@ -20,9 +20,9 @@ const addHomeRun = (overrides = {}) => createApprovedHomeRun(server, player, bal
 const requestDetail = ({ id }) => server.request().get(`/homeruns/${id}`);
 
 describe('GET /homeruns/:id', () => {
-    it('returns the pins, the media and the share link', async () => {
+    test('returns the pins, the media and the share link', async () => {
         const homeRun = await addHomeRun();
-        const photo = await attachPhoto(server, homeRun);
+        const photo = await insertPhotoRow(server, homeRun);
         expect((await requestDetail(homeRun)).body).toMatchObject({
             ...createPins(ballpark, 220),
             media: [{ id: photo.id, kind: 'photo' }],
@@ -30,20 +30,20 @@ describe('GET /homeruns/:id', () => {
         });
     });
 
-    it('omits a hidden photo', async () => {
+    test('omits a hidden photo', async () => {
         const homeRun = await addHomeRun();
-        await attachPhoto(server, homeRun, { hiddenAt: new Date() });
+        await insertPhotoRow(server, homeRun, { hiddenAt: new Date() });
         expect((await requestDetail(homeRun)).body.media).toEqual([]);
     });
 
-    it('ranks nationally and in the state of the ballpark', async () => {
+    test('ranks nationally and in the state of the ballpark', async () => {
         await addHomeRun({ distanceFt: 250, state: 'OK' });
         await addHomeRun({ state: 'OK' });
         await addHomeRun({ date: '2026-05-01' });
         expect((await requestDetail(await addHomeRun())).body).toMatchObject({ rank: 4, stateRank: 2 });
     });
 
-    it('has a percentile from the twentieth home run of the leaderboard on', async () => {
+    test('has a percentile from the twentieth home run of the leaderboard on', async () => {
         const longest = await addHomeRun({ distanceFt: 300 });
         for (let count = 1; count < MIN_COUNT_FOR_PERCENTILE - 1; count++) await addHomeRun();
         expect((await requestDetail(longest)).body.topPercent).toBeNull();
@@ -51,11 +51,11 @@ describe('GET /homeruns/:id', () => {
         expect((await requestDetail(longest)).body.topPercent).toBe(5);
     });
 
-    it('answers 404 for a pending home run', async () => {
+    test('answers 404 for a pending home run', async () => {
         expect((await requestDetail(await createPendingHomeRun(server, player, ballpark))).status).toBe(404);
     });
 
-    it.each([
+    test.each([
         [hideHomeRun, 'id'],
         [deleteHomeRun, 'id'],
         [hidePlayer, 'playerId'],
@@ -67,7 +67,7 @@ describe('GET /homeruns/:id', () => {
 });
 
 describe('getTopPercent', () => {
-    it.each([
+    test.each([
         [1, 100_000, 1],
         [7, 100, 7],
         [11, 1_000, 2],

@@ -1,11 +1,11 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { PAGE_SIZE } from '../src/domain/index.ts';
 import { selectRank } from '../src/services/leaderboards/ranks.service.ts';
 import { approveHomeRun, deleteHomeRun, hideHomeRun } from '../src/services/status.service.ts';
 import { createAccount, createBallpark, createPendingHomeRun, createPlayer } from './support/factories.ts';
 import { createApprovedHomeRun, runTransition } from './support/homeRuns.ts';
-import { fetchAllPages } from './support/leaderboards.ts';
+import { listAllItems } from './support/pagination.ts';
 import { useTestServer } from './support/testServer.ts';
 
 const server = useTestServer();
@@ -29,11 +29,11 @@ async function addTiedHomeRuns(count: number) {
 }
 
 async function fetchRanks(query = {}) {
-    return (await fetchAllPages(server, '/leaderboard', query)).map(({ id, rank }) => [id, rank]);
+    return (await listAllItems(server, '/leaderboard', { query })).map(({ id, rank }) => [id, rank]);
 }
 
 describe('GET /leaderboard', () => {
-    it('lists a home run with the public name and the ballpark', async () => {
+    test('lists a home run with the public name and the ballpark', async () => {
         const homeRun = await addHomeRun();
         const { body } = await server.request().get('/leaderboard').expect(200);
         expect(body).toEqual({
@@ -55,25 +55,25 @@ describe('GET /leaderboard', () => {
         });
     });
 
-    it('omits a pending home run', async () => {
+    test('omits a pending home run', async () => {
         await createPendingHomeRun(server, player, ballpark);
         expect(await fetchRanks()).toEqual([]);
     });
 
-    it('ranks within the division, state and game type of the query', async () => {
-        const board = { division: '10U', gameType: 'practice' };
-        const shorter = await addHomeRun({ ...board, distanceFt: 150 });
-        const longer = await addHomeRun({ ...board, distanceFt: 160 });
-        await addHomeRun({ ...board, division: '11U' });
-        await addHomeRun({ ...board, gameType: 'game' });
-        await addHomeRun({ ...board, state: 'OK' });
+    test('ranks within the division, state and game type of the query', async () => {
+        const leaderboard = { division: '10U', gameType: 'practice' };
+        const shorter = await addHomeRun({ ...leaderboard, distanceFt: 150 });
+        const longer = await addHomeRun({ ...leaderboard, distanceFt: 160 });
+        await addHomeRun({ ...leaderboard, division: '11U' });
+        await addHomeRun({ ...leaderboard, gameType: 'game' });
+        await addHomeRun({ ...leaderboard, state: 'OK' });
         expect(await fetchRanks({ division: '10U', game: 'practice', state: 'TX' })).toEqual([
             [longer.id, 1],
             [shorter.id, 2],
         ]);
     });
 
-    it.each([
+    test.each([
         ['an earlier month', { date: '2026-05-31' }, { date: '2026-06-01' }],
         ['an earlier day', { date: '2026-06-01' }, { date: '2026-06-02' }],
         ['an earlier submission', { submittedAt: '2026-06-07T00:00:00.001Z' }, { submittedAt: '2026-06-07T00:00:00.002Z' }],
@@ -91,7 +91,7 @@ describe('GET /leaderboard', () => {
         ]);
     });
 
-    it('shows distance ranks when sorted by recency', async () => {
+    test('shows distance ranks when sorted by recency', async () => {
         const oldest = await addHomeRun({ date: '2026-06-01', distanceFt: 250 });
         const newest = await addHomeRun({ date: '2026-06-03', distanceFt: 230 });
         const middle = await addHomeRun({ date: '2026-06-02', distanceFt: 210 });
@@ -102,7 +102,7 @@ describe('GET /leaderboard', () => {
         ]);
     });
 
-    it('treats empty parameters as absent', async () => {
+    test('treats empty parameters as absent', async () => {
         const { id } = await addHomeRun();
 
         const { body } = await server.request().get('/leaderboard?division&state&game&sort&cursor').expect(200);
@@ -110,26 +110,26 @@ describe('GET /leaderboard', () => {
         expect(body.items).toMatchObject([{ id }]);
     });
 
-    it('rejects an unknown division', async () => {
+    test('rejects an unknown division', async () => {
         const { body } = await server.request().get('/leaderboard?division=15U').expect(400);
         expect(body.code).toBe('invalid_request');
     });
 });
 
 describe('leaderboard pages', () => {
-    it('continues ranks across pages inside a tie', async () => {
+    test('continues ranks across pages inside a tie', async () => {
         await addTiedHomeRuns(PAGE_SIZE + 10);
-        const ranks = (await fetchAllPages(server, '/leaderboard')).map((item) => item.rank);
+        const ranks = (await listAllItems(server, '/leaderboard')).map((item) => item.rank);
         expect(ranks).toEqual(Array.from({ length: PAGE_SIZE + 10 }, (_, index) => index + 1));
     });
 
-    it('has no cursor after an exactly full page', async () => {
+    test('has no cursor after an exactly full page', async () => {
         await addTiedHomeRuns(PAGE_SIZE);
         const { body } = await server.request().get('/leaderboard');
         expect(body.nextCursor).toBeNull();
     });
 
-    it('continues after the last row of a page is deleted', async () => {
+    test('continues after the last row of a page is deleted', async () => {
         await addTiedHomeRuns(PAGE_SIZE + 1);
         const { body: firstPage } = await server.request().get('/leaderboard');
         await runTransition(server, deleteHomeRun, firstPage.items.at(-1).id);
@@ -137,14 +137,14 @@ describe('leaderboard pages', () => {
         expect(secondPage.items.map((item) => item.rank)).toEqual([PAGE_SIZE]);
     });
 
-    it('rejects the cursor of the other sort', async () => {
+    test('rejects the cursor of the other sort', async () => {
         await addTiedHomeRuns(PAGE_SIZE + 1);
         const { body: firstPage } = await server.request().get('/leaderboard');
         const { body } = await server.request().get('/leaderboard').query({ sort: 'recent', cursor: firstPage.nextCursor });
         expect(body.code).toBe('invalid_cursor');
     });
 
-    it.each(['longest', 'recent'])('neither repeats nor skips a row during approvals, sorted by %s', async (sort) => {
+    test.each(['longest', 'recent'])('neither repeats nor skips a row during approvals, sorted by %s', async (sort) => {
         const existingIds = (await addTiedHomeRuns(2 * PAGE_SIZE + 10)).map((homeRun) => homeRun.id);
         const pendingHomeRuns = await Promise.all(
             Array.from({ length: 40 }, (_, index) => createPendingHomeRun(server, player, ballpark, getTiedFields(index)))
@@ -157,7 +157,9 @@ describe('leaderboard pages', () => {
             await Promise.all(batch.slice(0, 5));
         }
 
-        const listedIds = (await fetchAllPages(server, '/leaderboard', { sort }, startApprovals)).map((item) => item.id);
+        const listedIds = (await listAllItems(server, '/leaderboard', { query: { sort }, betweenPages: startApprovals })).map(
+            (item) => item.id
+        );
         await Promise.all(approvals);
 
         expect(listedIds).toEqual([...new Set(listedIds)]);
@@ -166,20 +168,20 @@ describe('leaderboard pages', () => {
 });
 
 describe('leaderboard caching', () => {
-    it('compresses a page', async () => {
+    test('compresses a page', async () => {
         await addTiedHomeRuns(10);
         const response = await server.request().get('/leaderboard').set('Accept-Encoding', 'gzip');
         expect(response.headers['content-encoding']).toBe('gzip');
     });
 
-    it('answers 304 for an unchanged page that has a cursor', async () => {
+    test('answers 304 for an unchanged page that has a cursor', async () => {
         await addTiedHomeRuns(PAGE_SIZE + 1);
         const { headers } = await server.request().get('/leaderboard');
         const response = await server.request().get('/leaderboard').set('If-None-Match', headers.etag);
         expect(response.status).toBe(304);
     });
 
-    it('replaces a cached page once a home run is hidden', async () => {
+    test('replaces a cached page once a home run is hidden', async () => {
         const homeRun = await addHomeRun();
         const { headers } = await server.request().get('/leaderboard').expect('Cache-Control', 'no-cache');
         await runTransition(server, hideHomeRun, homeRun.id);
@@ -189,7 +191,7 @@ describe('leaderboard caching', () => {
 });
 
 describe('GET /leaderboard/distribution', () => {
-    it('counts public home runs of all states by distance, longest first', async () => {
+    test('counts public home runs of all states by distance, longest first', async () => {
         await addHomeRun({ distanceFt: 200 });
         await addHomeRun({ distanceFt: 200, state: 'OK' });
         await addHomeRun({ distanceFt: 240 });
@@ -203,7 +205,7 @@ describe('GET /leaderboard/distribution', () => {
 });
 
 describe('selectRank', () => {
-    it('gives a pending home run the rank that it would take among its ties', async () => {
+    test('gives a pending home run the rank that it would take among its ties', async () => {
         await addHomeRun({ distanceFt: 230 });
         await addHomeRun({ date: '2026-05-01' });
         await addHomeRun({ date: '2026-07-01' });

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createPlayer, createReviewer } from './support/factories.ts';
-import { createPublicContent, listAllItems, listDecisions } from './support/moderation.ts';
+import { createPublicContent, listDecisions } from './support/moderation.ts';
+import { listAllItems } from './support/pagination.ts';
 import { useTestServer } from './support/testServer.ts';
 
 const server = useTestServer();
@@ -20,10 +21,10 @@ function renamePlayer(firstName) {
 }
 
 function listNameChanges() {
-    return listAllItems(server, reviewer, '/review/name-changes');
+    return listAllItems(server, '/review/name-changes', { caller: reviewer });
 }
 
-function decide(action, caller = reviewer) {
+function decideNameChange(action, caller = reviewer) {
     return server.request(caller).post(`/review/name-changes/${player.id}`).send({ revision: nameChange.revision, action });
 }
 
@@ -39,30 +40,30 @@ test.each([
     ['approve', 'Samuel R.'],
     ['reject', 'Sam R.'],
 ])('after %s the public name is %s', async (action, expectedName) => {
-    await decide(action).expect(204);
+    await decideNameChange(action).expect(204);
     expect(await getPublicName()).toBe(expectedName);
 });
 
 test('a decision leaves the queue and enters the log', async () => {
-    await decide('reject').expect(204);
+    await decideNameChange('reject').expect(204);
     expect(await listNameChanges()).toEqual([]);
     expect(await listDecisions(server)).toMatchObject([{ subject: 'nameChange', action: 'reject', playerId: player.id }]);
 });
 
 test('a name that changed again is not published unseen', async () => {
     await renamePlayer('Unseen');
-    expect((await decide('approve')).body.code).toBe('stale_revision');
+    expect((await decideNameChange('approve')).body.code).toBe('stale_revision');
     expect(await getPublicName()).toBe('Sam R.');
 });
 
 test('a rejected name cannot be approved afterwards', async () => {
-    await decide('reject').expect(204);
-    expect((await decide('approve')).body.code).toBe('stale_revision');
+    await decideNameChange('reject').expect(204);
+    expect((await decideNameChange('approve')).body.code).toBe('stale_revision');
 });
 
 test("a reviewer's own player is refused", async () => {
     await server.db.updateTable('accounts').set({ isReviewer: true }).execute();
-    expect((await decide('approve', owner)).body.code).toBe('own_content');
+    expect((await decideNameChange('approve', owner)).body.code).toBe('own_content');
 });
 
 test('paging repeats no row when timestamps have microseconds', async () => {

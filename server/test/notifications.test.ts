@@ -14,7 +14,7 @@ describe('push', () => {
         content = await createPendingContent(server);
     });
 
-    async function decide(action) {
+    async function decideHomeRun(action) {
         const reviewer = await createReviewer(server);
         const path = `/review/homeruns/${content.homeRun.id}/${action}`;
         await server.request(reviewer).post(path).send({ revision: 1, reason: 'Blurry' }).expect(204);
@@ -32,8 +32,8 @@ describe('push', () => {
     }
 
     describe.each([
-        ['approved', () => decide('approve')],
-        ['rejected', () => decide('reject')],
+        ['approved', () => decideHomeRun('approve')],
+        ['rejected', () => decideHomeRun('reject')],
         ['witnessConfirmed', confirmWitness],
     ])('for %s', (event, causeEvent) => {
         test('goes to the owner with the home run id', async () => {
@@ -53,19 +53,19 @@ describe('push', () => {
 
     test('is not sent when the account has turned it off', async () => {
         await server.request(content.owner).patch('/account').send({ pushEnabled: false }).expect(200);
-        await decide('approve');
+        await decideHomeRun('approve');
         expect(await getSentMessages()).toEqual([]);
     });
 
     test('is not sent for a home run that was deleted meanwhile', async () => {
-        await decide('approve');
+        await decideHomeRun('approve');
         await server.request(content.owner).delete(`/homeruns/${content.homeRun.id}`).expect(204);
         expect(await getSentMessages()).toEqual([]);
     });
 
     test('a failed send is dropped and the approval stands', async () => {
         const send = vi.spyOn(server.context.pushSender, 'send').mockRejectedValue(new Error('Gateway unavailable'));
-        await decide('approve');
+        await decideHomeRun('approve');
         await server.runJobs();
         await server.runJobs();
         expect(send).toHaveBeenCalledOnce();

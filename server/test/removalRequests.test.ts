@@ -5,7 +5,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { purgeDeleted } from '../src/services/safety/purge.service.ts';
 import { createRemovalRequest } from '../src/services/safety/removalRequests.service.ts';
 import { createReviewer } from './support/factories.ts';
-import { createPublicContent, isPublic, listAllItems, listCases, resolveCase, sendReports } from './support/moderation.ts';
+import { createPublicContent, isPublic, listCases, resolveCase, sendReports } from './support/moderation.ts';
+import { listAllItems } from './support/pagination.ts';
 import { useTestServer } from './support/testServer.ts';
 
 const DAY_MS = 86_400_000;
@@ -33,7 +34,7 @@ test('a request sorts before older reports', async () => {
 test('paging continues from requests into reports', async () => {
     await sendReports(server, content.targets.media, 1);
     for (let index = 0; index < 51; index++) await createRemovalRequest(server.context, { link: '', ...FIELDS });
-    const targetTypes = (await listAllItems(server, reviewer, '/review/reports')).map(({ targetType }) => targetType);
+    const targetTypes = (await listAllItems(server, '/review/reports', { caller: reviewer })).map(({ targetType }) => targetType);
     expect(targetTypes).toEqual([...Array(51).fill('removalRequest'), 'media']);
 });
 

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import {
     approveHomeRun,
@@ -14,7 +14,7 @@ import {
 } from '../src/services/status.service.ts';
 import { createAccount, createBallpark, createPendingHomeRun, createPlayer } from './support/factories.ts';
 import { createApprovedHomeRun, runTransition } from './support/homeRuns.ts';
-import { fetchAllPages } from './support/leaderboards.ts';
+import { listAllItems } from './support/pagination.ts';
 import { useTestServer } from './support/testServer.ts';
 
 const server = useTestServer();
@@ -28,37 +28,37 @@ beforeEach(async () => {
     ballpark = await createBallpark(server);
 });
 
-const fetchPublicIds = async () => (await fetchAllPages(server, '/leaderboard')).map((item) => item.id);
+const fetchPublicIds = async () => (await listAllItems(server, '/leaderboard')).map((item) => item.id);
 const rejectWithReason = (transaction, id) => rejectHomeRun(transaction, id, 'Pins are on the wrong field');
 
 describe('approveHomeRun', () => {
-    it('does not publish a name that changed after the first approval', async () => {
+    test('does not publish a name that changed after the first approval', async () => {
         await createApprovedHomeRun(server, player, ballpark);
         await server.db.updateTable('players').set({ displayName: 'Samuel R.' }).execute();
         await createApprovedHomeRun(server, player, ballpark);
-        expect((await fetchAllPages(server, '/leaderboard')).map((item) => item.displayName)).toEqual(['Sam R.', 'Sam R.']);
+        expect((await listAllItems(server, '/leaderboard')).map((item) => item.displayName)).toEqual(['Sam R.', 'Sam R.']);
     });
 
-    it('makes a private ballpark public', async () => {
+    test('makes a private ballpark public', async () => {
         const field = await createBallpark(server, { ownerAccountId: account.id });
         await createApprovedHomeRun(server, player, field);
         const response = await server.request().get(`/ballparks/${field.id}`);
         expect(response.status).toBe(200);
     });
 
-    it("does not publish a hidden player's home run", async () => {
+    test("does not publish a hidden player's home run", async () => {
         await runTransition(server, hidePlayer, player.id);
         await createApprovedHomeRun(server, player, ballpark);
         expect(await fetchPublicIds()).toEqual([]);
     });
 
-    it('succeeds once when two transactions approve at the same time', async () => {
+    test('succeeds once when two transactions approve at the same time', async () => {
         const { id } = await createPendingHomeRun(server, player, ballpark);
         const results = await Promise.allSettled([1, 2].map(() => runTransition(server, approveHomeRun, id)));
         expect(results.map((result) => result.status).sort()).toEqual(['fulfilled', 'rejected']);
     });
 
-    it("leaves no count behind when the caller's transaction rolls back", async () => {
+    test("leaves no count behind when the caller's transaction rolls back", async () => {
         const { id } = await createPendingHomeRun(server, player, ballpark);
         const transaction = await server.db.startTransaction().execute();
         await approveHomeRun(transaction, id);
@@ -68,7 +68,7 @@ describe('approveHomeRun', () => {
 });
 
 describe('invalid transitions', () => {
-    it.each([
+    test.each([
         ['approve a rejected', rejectWithReason, approveHomeRun, 'invalid_status_transition'],
         ['reject an approved', approveHomeRun, rejectWithReason, 'invalid_status_transition'],
         ['hide a rejected', rejectWithReason, hideHomeRun, 'invalid_status_transition'],
@@ -80,14 +80,14 @@ describe('invalid transitions', () => {
         await expect(runTransition(server, secondTransition, id)).rejects.toMatchObject({ code });
     });
 
-    it('refuses to restore a deleted player', async () => {
+    test('refuses to restore a deleted player', async () => {
         await runTransition(server, deletePlayer, player.id);
         await expect(runTransition(server, restorePlayer, player.id)).rejects.toMatchObject({ code: 'player_not_found' });
     });
 });
 
 describe('restorePlayer', () => {
-    it('keeps an individually hidden home run hidden', async () => {
+    test('keeps an individually hidden home run hidden', async () => {
         const visibleHomeRun = await createApprovedHomeRun(server, player, ballpark);
         const hiddenHomeRun = await createApprovedHomeRun(server, player, ballpark);
         await runTransition(server, hideHomeRun, hiddenHomeRun.id);
@@ -98,7 +98,7 @@ describe('restorePlayer', () => {
 });
 
 describe('account transitions', () => {
-    it.each([hideAccountPlayers, deleteAccountPlayers])("%o removes only that account's home runs", async (transition) => {
+    test.each([hideAccountPlayers, deleteAccountPlayers])("%o removes only that account's home runs", async (transition) => {
         await createApprovedHomeRun(server, player, ballpark);
         await createApprovedHomeRun(server, await createPlayer(server, account), ballpark);
         const otherHomeRun = await createApprovedHomeRun(server, await createPlayer(server, await createAccount(server)), ballpark);
@@ -108,7 +108,7 @@ describe('account transitions', () => {
 });
 
 describe('deletion', () => {
-    it.each([
+    test.each([
         ['home run', deleteHomeRun, 'id'],
         ['player', deletePlayer, 'playerId'],
         ['account', deleteAccountPlayers, 'accountId'],

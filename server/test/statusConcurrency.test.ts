@@ -1,10 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { ApiError } from '../src/errors.ts';
 import * as status from '../src/services/status.service.ts';
 import { createAccount, createBallpark, createPendingHomeRun, createPlayer } from './support/factories.ts';
 import { createApprovedHomeRun, runTransition } from './support/homeRuns.ts';
-import { fetchAllPages } from './support/leaderboards.ts';
+import { listAllItems } from './support/pagination.ts';
 import { computeCardIds, computeRanks } from './support/recomputation.ts';
 import { useTestServer } from './support/testServer.ts';
 
@@ -57,18 +57,18 @@ async function runContendingTransitions(players) {
 const loadPublicHomeRuns = () => server.db.selectFrom('homeRuns').selectAll().where('isPublic', '=', true).execute();
 
 describe('concurrent status transitions', () => {
-    it('do not deadlock', async () => {
+    test('do not deadlock', async () => {
         expect(await runContendingTransitions(await createContendingPlayers())).toEqual([]);
     });
 
-    it('leave ranks equal to a recomputation', async () => {
+    test('leave ranks equal to a recomputation', async () => {
         await runContendingTransitions(await createContendingPlayers());
-        const items = await fetchAllPages(server, '/leaderboard', { sort: 'recent' });
+        const items = await listAllItems(server, '/leaderboard', { query: { sort: 'recent' } });
         expect(items.length).toBeGreaterThan(0);
         expect(items.map(({ id, rank }) => [id, rank])).toEqual(computeRanks(await loadPublicHomeRuns(), 'recent'));
     });
 
-    it('leave shown cards equal to a recomputation', async () => {
+    test('leave shown cards equal to a recomputation', async () => {
         const players = await createContendingPlayers();
         await runContendingTransitions(players);
         const homeRuns = await loadPublicHomeRuns();

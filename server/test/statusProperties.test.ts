@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import * as status from '../src/services/status.service.ts';
 import { createAccount, createBallpark, createPendingHomeRun, createPlayer } from './support/factories.ts';
 import { runTransition } from './support/homeRuns.ts';
-import { fetchAllPages } from './support/leaderboards.ts';
+import { listAllItems } from './support/pagination.ts';
 import { computeCardIds, computeRanks } from './support/recomputation.ts';
 import { useTestServer } from './support/testServer.ts';
 
@@ -16,7 +16,7 @@ const TIMEOUT_MS = 180_000;
 /** Index of each player's account. */
 const PLAYER_ACCOUNT_INDEXES = [0, 0, 1];
 
-const BOARDS = [
+const LEADERBOARDS = [
     { game: 'game', sort: 'longest' },
     { game: 'game', sort: 'recent' },
     { game: 'game', sort: 'recent', state: 'TX' },
@@ -89,12 +89,15 @@ async function applyStep(homeRuns, { name, targetIndex }) {
 }
 
 async function expectRecomputedRanks(homeRuns) {
-    for (const board of BOARDS) {
+    for (const leaderboard of LEADERBOARDS) {
         const listed = homeRuns.filter(
-            (homeRun) => isPublic(homeRun) && homeRun.gameType === board.game && (!board.state || homeRun.state === board.state)
+            (homeRun) =>
+                isPublic(homeRun) &&
+                homeRun.gameType === leaderboard.game &&
+                (!leaderboard.state || homeRun.state === leaderboard.state)
         );
-        const items = await fetchAllPages(server, '/leaderboard', board);
-        expect(items.map(({ id, rank }) => [id, rank])).toEqual(computeRanks(listed, board.sort));
+        const items = await listAllItems(server, '/leaderboard', { query: leaderboard });
+        expect(items.map(({ id, rank }) => [id, rank])).toEqual(computeRanks(listed, leaderboard.sort));
     }
 }
 
@@ -116,7 +119,7 @@ async function expectRecomputedCards(player, homeRuns, previousTimes = {}) {
 }
 
 describe('random status transitions', { timeout: TIMEOUT_MS }, () => {
-    it('keep ranks and cards equal to a plain recomputation after every step', async () => {
+    test('keep ranks and cards equal to a plain recomputation after every step', async () => {
         const property = fc.asyncProperty(
             fc.array(homeRunArbitrary, { minLength: HOME_RUN_COUNT, maxLength: HOME_RUN_COUNT }),
             fc.array(stepArbitrary, { minLength: STEP_COUNT, maxLength: STEP_COUNT }),

@@ -3,7 +3,7 @@ import { readBallparkFile } from '../../src/importer/readBallparkFile.ts';
 import { STARTER_FILE } from '../../src/services/ballparks/ballparkImport.service.ts';
 import type { BallparkRow } from '../../src/services/ballparks/ballparks.service.ts';
 import { createRegisteredAccount } from '../testAccounts.ts';
-import type { DemoHomeRun, DemoPlayer, DemoWorld } from './DemoWorld.ts';
+import type { DemoHomeRun, DemoPlayer, DemoSeeder } from './DemoSeeder.ts';
 import { BALLPARK_PREFIXES, BALLPARK_SUFFIXES, FIRST_NAMES, LAST_NAMES } from './names.ts';
 import { Random } from './random.ts';
 
@@ -28,11 +28,11 @@ export interface LeagueMember {
 }
 
 /** Fictional youth fields, each near a starter ballpark: one per state, and several in the large states. */
-export async function addLeagueBallparks(world: DemoWorld): Promise<BallparkRow[]> {
+export async function addLeagueBallparks(seeder: DemoSeeder): Promise<BallparkRow[]> {
     const random = new Random('ballparks');
     const { records } = await readBallparkFile(STARTER_FILE);
     const sites = records.filter(({ state }, index) => LARGE_STATES.includes(state) || records[index - 1]?.state !== state);
-    return world.addBallparks(
+    return seeder.addBallparks(
         sites.map((site, index) => ({
             id: random.drawUuid(),
             name: `${BALLPARK_PREFIXES[index % BALLPARK_PREFIXES.length]} ${BALLPARK_SUFFIXES[index % BALLPARK_SUFFIXES.length]}`,
@@ -43,17 +43,17 @@ export async function addLeagueBallparks(world: DemoWorld): Promise<BallparkRow[
     );
 }
 
-async function addMember(world: DemoWorld, ballparks: BallparkRow[], index: number, age: number): Promise<LeagueMember> {
+async function addLeagueMember(seeder: DemoSeeder, ballparks: BallparkRow[], index: number, age: number): Promise<LeagueMember> {
     const random = new Random(`member-${index}`);
     const homeState = random.drawBoolean(0.5) ? random.drawItem(LARGE_STATES) : random.drawItem(ballparks).state;
     const homeBallpark = random.drawItem(ballparks.filter(({ state }) => state === homeState));
     // Skewed toward today, so that the current season has players even in January.
     const latestDaysAgo = 1 + Math.floor(150 * random.drawNumber() ** 2);
-    const account = await createRegisteredAccount(world.context.db, { phone: `+1303555${2000 + index}` });
-    const player = await world.addPlayer(random, account.id, {
+    const account = await createRegisteredAccount(seeder.context.db, { phone: `+1303555${2000 + index}` });
+    const player = await seeder.addPlayer(random, account.id, {
         firstName: FIRST_NAMES[(index * 7) % FIRST_NAMES.length] as string,
         lastName: random.drawItem(LAST_NAMES),
-        birthYear: world.getBirthYear(age, latestDaysAgo),
+        birthYear: seeder.getBirthYear(age, latestDaysAgo),
         homeState,
     });
 
@@ -62,10 +62,10 @@ async function addMember(world: DemoWorld, ballparks: BallparkRow[], index: numb
     const homeRuns: DemoHomeRun[] = [];
     for (let remainingCount = homeRunCount - 1; remainingCount >= 0; remainingCount--) {
         const daysAgo = latestDaysAgo + Math.floor(remainingCount * 0.8) * 13;
-        const [minFt, maxFt] = DISTANCE_RANGES_FT[getDivision(player, getSeasonYear(world.getPastDate(daysAgo)))];
+        const [minFt, maxFt] = DISTANCE_RANGES_FT[getDivision(player, getSeasonYear(seeder.getPastDate(daysAgo)))];
         const isVerified = random.drawBoolean(0.3 + 0.3 * strength);
         homeRuns.push(
-            await world.addApprovedHomeRun(random, player, {
+            await seeder.addApprovedHomeRun(random, player, {
                 ballpark: remainingCount > 1 && random.drawBoolean(0.3) ? random.drawItem(ballparks) : homeBallpark,
                 distanceFt: Math.round(minFt + (maxFt - minFt) * (0.45 * strength + 0.55 * random.drawNumber() ** 1.5)),
                 daysAgo,
@@ -80,13 +80,13 @@ async function addMember(world: DemoWorld, ballparks: BallparkRow[], index: numb
 }
 
 /** Fills every division with players and approved home runs. Each member has its own generator, so their order is irrelevant. */
-export async function addLeagueMembers(world: DemoWorld, ballparks: BallparkRow[]): Promise<LeagueMember[]> {
+export async function addLeagueMembers(seeder: DemoSeeder, ballparks: BallparkRow[]): Promise<LeagueMember[]> {
     const ages = Object.entries(PLAYER_COUNTS_BY_AGE).flatMap(([age, count]) => Array<number>(count).fill(Number(age)));
     const members: LeagueMember[] = [];
     const remainingAges = ages.entries();
     await Promise.all(
         Array.from({ length: CONCURRENCY }, async () => {
-            for (const [index, age] of remainingAges) members[index] = await addMember(world, ballparks, index, age);
+            for (const [index, age] of remainingAges) members[index] = await addLeagueMember(seeder, ballparks, index, age);
         })
     );
     return members;

@@ -3,7 +3,7 @@ import type { ReportInput } from '../../src/schemas/safety.schemas.ts';
 import { updatePlayer } from '../../src/services/players/players.service.ts';
 import { createRemovalRequest } from '../../src/services/safety/removalRequests.service.ts';
 import { createReport } from '../../src/services/safety/reports.service.ts';
-import type { DemoHomeRun, DemoWorld, HomeRunSpec } from './DemoWorld.ts';
+import type { DemoHomeRun, DemoSeeder, HomeRunSpec } from './DemoSeeder.ts';
 import type { LeagueMember } from './league.ts';
 import { Random } from './random.ts';
 
@@ -19,8 +19,8 @@ const PENDING_HOME_RUNS: Omit<HomeRunSpec, 'ballpark'>[] = [
 ];
 
 /** Hands out each member at most once, starting with those nearest to 12U. */
-function createMemberPicker(world: DemoWorld, members: LeagueMember[]): () => LeagueMember & { homeRun: DemoHomeRun } {
-    const getAgeDifference = ({ player }: LeagueMember): number => Math.abs(player.birthYear - world.getBirthYear(12));
+function createMemberPicker(seeder: DemoSeeder, members: LeagueMember[]): () => LeagueMember & { homeRun: DemoHomeRun } {
+    const getAgeDifference = ({ player }: LeagueMember): number => Math.abs(player.birthYear - seeder.getBirthYear(12));
     const candidates = members.toSorted((first, second) => getAgeDifference(second) - getAgeDifference(first));
     return () => {
         const member = candidates.pop();
@@ -31,21 +31,21 @@ function createMemberPicker(world: DemoWorld, members: LeagueMember[]): () => Le
 }
 
 /** Pending home runs, a new ballpark, a name change, reports and a removal request. */
-export async function fillReviewQueues(world: DemoWorld, members: LeagueMember[]): Promise<void> {
-    const { context } = world;
+export async function fillReviewQueues(seeder: DemoSeeder, members: LeagueMember[]): Promise<void> {
+    const { context } = seeder;
     const random = new Random('review');
-    const pickMember = createMemberPicker(world, members);
+    const pickMember = createMemberPicker(seeder, members);
     for (const spec of PENDING_HOME_RUNS) {
         const { player, ballpark } = pickMember();
-        await world.addPendingHomeRun(random, player, { ...spec, ballpark });
+        await seeder.addPendingHomeRun(random, player, { ...spec, ballpark });
     }
 
     const { player, ballpark } = pickMember();
     const position = offsetPosition(ballpark, { eastM: 600, northM: 0 });
     const newField = { ...ballpark, ...position, id: random.drawUuid(), name: 'Hillcrest Church Field' };
-    await world.addBallparks([{ ...newField, ownerAccountId: player.accountId }]);
-    await world.addPendingHomeRun(random, player, { ballpark: newField, daysAgo: 1, distanceFt: 214 });
-    await world.addPendingHomeRun(random, player, { ballpark: newField, daysAgo: 1, distanceFt: 216 });
+    await seeder.addBallparks([{ ...newField, ownerAccountId: player.accountId }]);
+    await seeder.addPendingHomeRun(random, player, { ballpark: newField, daysAgo: 1, distanceFt: 214 });
+    await seeder.addPendingHomeRun(random, player, { ballpark: newField, daysAgo: 1, distanceFt: 216 });
 
     const renamedPlayer = pickMember().player;
     await updatePlayer(context, renamedPlayer.accountId, renamedPlayer.id, { firstName: 'T.J.' });

@@ -3,7 +3,7 @@ import type { BallparkRow } from '../../src/services/ballparks/ballparks.service
 import { hideHomeRun, rejectHomeRun } from '../../src/services/status.service.ts';
 import { requestWitness } from '../../src/services/submissions/witnessLinks.service.ts';
 import { createRegisteredAccount, TEST_ACCOUNTS } from '../testAccounts.ts';
-import type { DemoPlayer, DemoWorld, HomeRunSpec } from './DemoWorld.ts';
+import type { DemoPlayer, DemoSeeder, HomeRunSpec } from './DemoSeeder.ts';
 import { Random } from './random.ts';
 
 const WITNESS_PHONE = '+12025550188';
@@ -45,10 +45,10 @@ function findBallpark(ballparks: BallparkRow[], state: StateCode): BallparkRow {
     return ballparks.find((ballpark) => ballpark.state === state) as BallparkRow;
 }
 
-async function addCareer(world: DemoWorld, player: DemoPlayer, ballparks: BallparkRow[], career: CareerEntry[]): Promise<void> {
+async function addCareer(seeder: DemoSeeder, player: DemoPlayer, ballparks: BallparkRow[], career: CareerEntry[]): Promise<void> {
     const random = new Random(`career-${player.id}`);
     for (const [daysAgo, distanceFt, state, details] of career) {
-        await world.addApprovedHomeRun(random, player, {
+        await seeder.addApprovedHomeRun(random, player, {
             daysAgo,
             distanceFt,
             ballpark: findBallpark(ballparks, state),
@@ -58,24 +58,24 @@ async function addCareer(world: DemoWorld, player: DemoPlayer, ballparks: Ballpa
 }
 
 /** Two children, with a submission in every status. Approving Sam's pending home run earns a card. */
-export async function addParentPlayers(world: DemoWorld, ballparks: BallparkRow[]): Promise<void> {
-    const { context } = world;
+export async function addParentPlayers(seeder: DemoSeeder, ballparks: BallparkRow[]): Promise<void> {
+    const { context } = seeder;
     const random = new Random('parent');
     const account = await createRegisteredAccount(context.db, TEST_ACCOUNTS.parent);
     const family = { lastName: 'Rivera', homeState: 'TX' } as const;
-    const sam = await world.addPlayer(random, account.id, { ...family, firstName: 'Sam', birthYear: world.getBirthYear(12) });
-    const mia = await world.addPlayer(random, account.id, { ...family, firstName: 'Mia', birthYear: world.getBirthYear(9) });
-    await addCareer(world, sam, ballparks, SAM_CAREER);
-    await addCareer(world, mia, ballparks, MIA_CAREER);
+    const sam = await seeder.addPlayer(random, account.id, { ...family, firstName: 'Sam', birthYear: seeder.getBirthYear(12) });
+    const mia = await seeder.addPlayer(random, account.id, { ...family, firstName: 'Mia', birthYear: seeder.getBirthYear(9) });
+    await addCareer(seeder, sam, ballparks, SAM_CAREER);
+    await addCareer(seeder, mia, ballparks, MIA_CAREER);
 
     const ballpark = findBallpark(ballparks, 'TX');
-    const hidden = await world.addApprovedHomeRun(random, mia, { ballpark, distanceFt: 139, daysAgo: 4 });
+    const hidden = await seeder.addApprovedHomeRun(random, mia, { ballpark, distanceFt: 139, daysAgo: 4 });
     await context.db.transaction().execute((transaction) => hideHomeRun(transaction, hidden.id));
-    const rejected = await world.addPendingHomeRun(random, sam, { ballpark, distanceFt: 341, daysAgo: 2 });
+    const rejected = await seeder.addPendingHomeRun(random, sam, { ballpark, distanceFt: 341, daysAgo: 2 });
     await context.db
         .transaction()
         .execute((transaction) => rejectHomeRun(transaction, rejected.id, 'The landing pin includes the roll.'));
-    const pending = await world.addPendingHomeRun(random, sam, {
+    const pending = await seeder.addPendingHomeRun(random, sam, {
         ballpark,
         distanceFt: 283,
         daysAgo: 1,
@@ -86,20 +86,28 @@ export async function addParentPlayers(world: DemoWorld, ballparks: BallparkRow[
 }
 
 /** A roster of four, one of them still waiting for a first approval. */
-export async function addCoachPlayers(world: DemoWorld, ballparks: BallparkRow[]): Promise<void> {
+export async function addCoachPlayers(seeder: DemoSeeder, ballparks: BallparkRow[]): Promise<void> {
     const random = new Random('coach');
-    const account = await createRegisteredAccount(world.context.db, TEST_ACCOUNTS.coach);
+    const account = await createRegisteredAccount(seeder.context.db, TEST_ACCOUNTS.coach);
     for (const { age, distancesFt, ...name } of COACH_ROSTER) {
-        const player = await world.addPlayer(random, account.id, { ...name, homeState: 'GA', birthYear: world.getBirthYear(age) });
+        const player = await seeder.addPlayer(random, account.id, {
+            ...name,
+            homeState: 'GA',
+            birthYear: seeder.getBirthYear(age),
+        });
         const career = distancesFt.map((distanceFt, index): CareerEntry => [
             4 + (distancesFt.length - 1 - index) * 21,
             distanceFt,
             'GA',
             VERIFIED,
         ]);
-        await addCareer(world, player, ballparks, career);
+        await addCareer(seeder, player, ballparks, career);
         if (career.length === 0) {
-            await world.addPendingHomeRun(random, player, { ballpark: findBallpark(ballparks, 'GA'), distanceFt: 212, daysAgo: 2 });
+            await seeder.addPendingHomeRun(random, player, {
+                ballpark: findBallpark(ballparks, 'GA'),
+                distanceFt: 212,
+                daysAgo: 2,
+            });
         }
     }
 }

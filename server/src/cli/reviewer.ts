@@ -6,6 +6,7 @@ import { migrateDatabase } from '../database/migrate.ts';
 import { ApiError } from '../errors.ts';
 import { runMain } from '../lifecycle.ts';
 import { idSchema } from '../schemas/common.schemas.ts';
+import { findAccountByPhone } from '../services/accounts/accounts.service.ts';
 import { listReviewerPhones, setReviewerRole } from '../services/review/reviewerRole.service.ts';
 import { reverseHideDecision } from '../services/safety/reportDecisions.service.ts';
 import { liftSuspension } from '../services/safety/suspensions.service.ts';
@@ -29,7 +30,7 @@ function createAccountCommand(
 ): Command {
     return async (db, phoneInput) => {
         const phone = parsePhone(phoneInput).number;
-        const account = await db.selectFrom('accounts').select('id').where('phone', '=', phone).executeTakeFirst();
+        const account = await findAccountByPhone(db, phone);
         if (!account) throw new StartupError(`No account has phone ${phone}. Sign in to the app with it first.`);
         return `${phone} ${(await changeAccount(db, account.id)) ? results[0] : results[1]}`;
     };

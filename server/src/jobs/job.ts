@@ -3,6 +3,9 @@ import { sql } from 'kysely';
 import type { AppContext } from '../context.ts';
 import type { Database } from '../database/database.ts';
 
+/** Enqueued by every service that marks rows as deleted. */
+export const PURGE_JOB = 'purgeDeleted';
+
 export interface Job {
     name: string;
     /** A five-field cron schedule, for a job that also runs periodically. */

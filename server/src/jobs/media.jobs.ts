@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { removeStaleTemporaryDirectories } from '../media/temporaryDirectory.ts';
+import { deleteStaleTemporaryDirectories } from '../media/temporaryDirectory.ts';
 import { CONVERSION_JOB, convertMedia } from '../services/media/mediaConversion.service.ts';
 import { deleteUnreferencedFiles, FILE_CLEANUP_JOB } from '../services/media/mediaFiles.service.ts';
 import { expireUnattachedUploads } from '../services/media/uploads.service.ts';
@@ -15,5 +15,5 @@ export const mediaJobs: Job[] = [
     },
     { name: FILE_CLEANUP_JOB, run: (context, payload) => deleteUnreferencedFiles(context, payloadSchema.parse(payload).mediaId) },
     { name: 'expireUnattachedUploads', schedule: '23 * * * *', run: expireUnattachedUploads },
-    { name: 'removeStaleTemporaryDirectories', schedule: '29 * * * *', run: removeStaleTemporaryDirectories },
+    { name: 'deleteStaleTemporaryDirectories', schedule: '29 * * * *', run: deleteStaleTemporaryDirectories },
 ];

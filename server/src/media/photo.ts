@@ -5,8 +5,8 @@ import sharp, { type Metadata, type OutputInfo } from 'sharp';
 
 import { MAX_PHOTO_PIXELS } from '../domain/index.ts';
 import { ApiError } from '../errors.ts';
+import { Semaphore } from '../utils/Semaphore.ts';
 import type { ConvertedMedia } from './formats.ts';
-import { Semaphore } from './semaphore.ts';
 
 const MAX_CONTENT_EDGE_PX = 2048;
 const MAX_THUMBNAIL_EDGE_PX = 640;

@@ -8,7 +8,7 @@ const DIRECTORY_NAME_PATTERN = /^bigfly-upload-(\d+)-/;
 /** Longer than any upload or conversion, so an older directory belongs to a process that crashed. */
 const MAX_DIRECTORY_AGE_MS = 2 * 60 * 60 * 1000;
 
-export async function removeStaleTemporaryDirectories(): Promise<void> {
+export async function deleteStaleTemporaryDirectories(): Promise<void> {
     for (const name of await readdir(tmpdir())) {
         const createdAtMs = Number(DIRECTORY_NAME_PATTERN.exec(name)?.[1]);
         if (Date.now() - createdAtMs > MAX_DIRECTORY_AGE_MS) await rm(path.join(tmpdir(), name), { recursive: true, force: true });
@@ -18,7 +18,7 @@ export async function removeStaleTemporaryDirectories(): Promise<void> {
 async function createTemporaryDirectory(): Promise<string> {
     try {
         // The scheduled cleanup runs on one worker and cannot reach the disks of other hosts.
-        await removeStaleTemporaryDirectories();
+        await deleteStaleTemporaryDirectories();
         return await mkdtemp(path.join(tmpdir(), `bigfly-upload-${Date.now()}-`));
     } catch (error) {
         throw new ApiError('service_unavailable', 'the temporary directory is not writable', { cause: error });

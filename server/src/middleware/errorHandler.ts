@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 
 import { isDatabaseUnavailable } from '../database/availability.ts';
@@ -14,7 +14,7 @@ function isClientError(error: unknown): error is Error & { status: number } {
     return error instanceof Error && 'status' in error && typeof error.status === 'number' && error.status < 500;
 }
 
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
     if (error instanceof ApiError) return error;
     if (isClientError(error)) return new ApiError(error.status === 413 ? 'body_too_large' : 'invalid_request', error.message);
     if (isDatabaseUnavailable(error)) {
@@ -28,12 +28,17 @@ export function toApiError(error: unknown): ApiError {
     });
 }
 
+/** Converts `error` to an `ApiError`, and logs it when it is a server fault. */
+export function reportError(logger: Logger, response: Response, error: unknown): ApiError {
+    const apiError = toApiError(error);
+    if (apiError.status >= 500) logger.error({ requestId: response.req.id, error: apiError }, 'Request failed');
+    return apiError;
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     // Express recognizes an error handler by its four parameters.
-    return (error, request, response, _next) => {
-        const apiError = toApiError(error);
-        const { status, code, message: detail, retryAfterS } = apiError;
-        if (status >= 500) logger.error({ requestId: request.id, error: apiError }, 'Request failed');
+    return (error, _request, response, _next) => {
+        const { status, code, message: detail, retryAfterS } = reportError(logger, response, error);
         if (response.headersSent) {
             response.destroy();
             return;

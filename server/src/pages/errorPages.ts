@@ -3,7 +3,7 @@ import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { AppContext } from '../context.ts';
 import { WITNESS_LINK_TTL_HOURS } from '../domain/index.ts';
 import type { ApiError, ErrorCode } from '../errors.ts';
-import { toApiError } from '../middleware/errorHandler.ts';
+import { reportError } from '../middleware/errorHandler.ts';
 import { type Notice, renderNotice } from './renderPage.ts';
 
 const NOT_FOUND_NOTICE: Notice = {
@@ -54,8 +54,7 @@ export function prefersJson(request: Request): boolean {
 
 /** Gives `response` the status and headers of `error`, and logs a server fault. The caller sends the page. */
 export function prepareErrorResponse({ logger }: AppContext, response: Response, error: unknown): ApiError {
-    const apiError = toApiError(error);
-    if (apiError.status >= 500) logger.error({ requestId: response.req.id, error: apiError }, 'Request failed');
+    const apiError = reportError(logger, response, error);
     if (apiError.retryAfterS !== undefined) response.set('Retry-After', String(apiError.retryAfterS));
     // A 401 must name an authentication scheme, and a form has none.
     response.status(apiError.status === 401 ? 400 : apiError.status);

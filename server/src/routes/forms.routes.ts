@@ -4,6 +4,7 @@ import type { AppContext } from '../context.ts';
 import { createFormHandlers } from '../pages/forms.ts';
 import { type Notice, renderPage } from '../pages/renderPage.ts';
 import { deletionCodeFormSchema, deletionPhoneFormSchema, removalFormSchema } from '../schemas/pages.schemas.ts';
+import { findAccountByPhone } from '../services/accounts/accounts.service.ts';
 import { redeemCode, sendCode } from '../services/accounts/auth.service.ts';
 import { HOUR_S, type RateLimit } from '../services/rateLimits.service.ts';
 import { deleteAccount } from '../services/safety/deletion.service.ts';
@@ -74,7 +75,7 @@ function registerDeletionForms(router: Router, context: AppContext): void {
             rateLimit: DELETION_STEPS_PER_ADDRESS,
             async submit(values, clientAddress) {
                 const phone = await redeemCode(context, 'deleteAccount', { ...values, clientAddress });
-                const account = await context.db.selectFrom('accounts').select('id').where('phone', '=', phone).executeTakeFirst();
+                const account = await findAccountByPhone(context.db, phone);
                 if (account) await deleteAccount(context, account.id);
                 return { view: 'notice', data: account ? NOTICES.accountDeleted : NOTICES.accountNotFound };
             },

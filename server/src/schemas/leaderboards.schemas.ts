@@ -58,9 +58,9 @@ const ballparkDetailSchema = z
 
 const distanceCountSchema = z.object({ distanceFt: z.int(), count: z.int() });
 
-const boardQuerySchema = z.object({ division: divisionSchema.default('12U'), game: gameTypeSchema.default('game') });
+const nationalQuerySchema = z.object({ division: divisionSchema.default('12U'), game: gameTypeSchema.default('game') });
 
-const leaderboardQuerySchema = boardQuerySchema.extend({
+const leaderboardQuerySchema = nationalQuerySchema.extend({
     state: stateCodeSchema.optional(),
     sort: z.enum(['longest', 'recent']).default('longest'),
     ...cursorQuerySchema.shape,
@@ -69,7 +69,7 @@ const leaderboardQuerySchema = boardQuerySchema.extend({
 export type HomeRunSummary = z.infer<typeof homeRunSummarySchema>;
 export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;
 export type DistanceCount = z.infer<typeof distanceCountSchema>;
-export type BoardQuery = z.infer<typeof boardQuerySchema>;
+export type NationalLeaderboardQuery = z.infer<typeof nationalQuerySchema>;
 export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;
 export type HomeRunDetail = z.infer<typeof homeRunDetailSchema>;
 export type BallparkDetail = z.infer<typeof ballparkDetailSchema>;
@@ -90,7 +90,7 @@ export const leaderboardOperations = {
         summary: 'Count the home runs of a national leaderboard by distance, longest first',
         tags: ['leaderboards'],
         access: 'public',
-        query: boardQuerySchema,
+        query: nationalQuerySchema,
         response: z.object({ items: z.array(distanceCountSchema) }),
     },
     getHomeRun: {

@@ -6,10 +6,11 @@
 import type { Selectable } from 'kysely';
 
 import type { DatabaseTransaction } from '../database/database.ts';
-import type { HomeRuns, Players } from '../database/schema.generated.ts';
+import type { Accounts, HomeRuns, Players } from '../database/schema.generated.ts';
 
-export async function lockAccount(transaction: DatabaseTransaction, accountId: string): Promise<void> {
-    await transaction.selectFrom('accounts').select('id').where('id', '=', accountId).forNoKeyUpdate().execute();
+/** Returns undefined once the account is purged. */
+export function lockAccount(transaction: DatabaseTransaction, accountId: string): Promise<Selectable<Accounts> | undefined> {
+    return transaction.selectFrom('accounts').selectAll().where('id', '=', accountId).forNoKeyUpdate().executeTakeFirst();
 }
 
 async function lockOwnerAccount(transaction: DatabaseTransaction, table: 'players' | 'homeRuns', id: string): Promise<void> {

@@ -8,7 +8,7 @@ import type { DatabaseTransaction } from '../database/database.ts';
 import type { DB, HomeRuns } from '../database/schema.generated.ts';
 import { HOME_RUN_STATUSES, type HomeRunStatus } from '../domain/index.ts';
 import { ApiError } from '../errors.ts';
-import { enqueueJob } from '../jobs/job.ts';
+import { enqueueJob, PURGE_JOB } from '../jobs/job.ts';
 import { adjustCounts } from './leaderboards/leaderboardCounts.service.ts';
 import { lockAccount, lockHomeRun, lockPlayer } from './locks.service.ts';
 import { refreshCards } from './players/cards.service.ts';
@@ -109,7 +109,7 @@ export async function restoreHomeRun(transaction: DatabaseTransaction, homeRunId
 
 export async function deleteHomeRun(transaction: DatabaseTransaction, homeRunId: string): Promise<void> {
     await lockHomeRunInStatus(transaction, homeRunId, HOME_RUN_STATUSES);
-    await enqueueJob(transaction, 'purgeDeleted');
+    await enqueueJob(transaction, PURGE_JOB);
     await updateHomeRuns(transaction, 'id', [homeRunId], { deletedAt: NOW });
 }
 
@@ -143,7 +143,7 @@ async function hidePlayers(transaction: DatabaseTransaction, column: 'id' | 'acc
 
 async function deletePlayers(transaction: DatabaseTransaction, column: 'id' | 'accountId', id: string): Promise<void> {
     const playerIds = await updatePlayers(transaction, column, id, { deletedAt: NOW });
-    await enqueueJob(transaction, 'purgeDeleted');
+    await enqueueJob(transaction, PURGE_JOB);
     await updateHomeRuns(transaction, 'playerId', playerIds, { deletedAt: NOW });
 }
 

@@ -1,11 +1,12 @@
 import { ApiError } from '../errors.ts';
+import { Semaphore } from '../utils/Semaphore.ts';
 
 const RETRY_AFTER_S = 2;
 
 /** Runs one render at a time, so that share images cannot take the thread pool from uploads and file reads. */
 export class RenderQueue {
     private pendingCount = 0;
-    private lastRender: Promise<unknown> = Promise.resolve();
+    private readonly semaphore = new Semaphore(1);
 
     constructor(private readonly maxPendingCount: number) {}
 
@@ -16,10 +17,8 @@ export class RenderQueue {
             });
         }
         this.pendingCount += 1;
-        const result = this.lastRender.then(render, render);
-        this.lastRender = result;
         try {
-            return await result;
+            return await this.semaphore.run(render);
         } finally {
             this.pendingCount -= 1;
         }

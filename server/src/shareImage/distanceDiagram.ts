@@ -40,7 +40,7 @@ export async function drawDistanceDiagram(distanceFt: number): Promise<MapPanel>
     const labelLayers = await Promise.all(
         labels.map(async ({ text, centerX, baselineY }) => {
             const line = await renderLine(text, { font: 'label', sizePx: 22, color: COLORS.pin });
-            return line.place(Number(field.left) + centerX - line.width / 2, baselineY);
+            return line.createOverlay(Number(field.left) + centerX - line.width / 2, baselineY);
         })
     );
     return { layers: [field, ...labelLayers], plate: PLATE, landing: { x: PLATE.x, y: PLATE.y - distanceFt * pixelsPerFoot } };

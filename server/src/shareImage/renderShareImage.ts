@@ -21,13 +21,16 @@ const NON_LATIN_LETTER_PATTERN = /(?!\p{Script=Latin})\p{L}/u;
 
 async function drawBrand(): Promise<OverlayOptions[]> {
     const wordmark = await renderLine('BIG FLY', { font: 'display', sizePx: 46, color: COLORS.chalk });
-    return [{ input: path.join(ASSET_DIRECTORY, 'logo.svg'), left: MARGIN_PX, top: 58 }, wordmark.place(MARGIN_PX + 52, 94)];
+    return [
+        { input: path.join(ASSET_DIRECTORY, 'logo.svg'), left: MARGIN_PX, top: 58 },
+        wordmark.createOverlay(MARGIN_PX + 52, 94),
+    ];
 }
 
 async function drawDistance(distanceFt: number): Promise<OverlayOptions[]> {
     const number = await renderLine(String(distanceFt), { font: 'display', sizePx: 250, color: COLORS.amber });
     const unit = await renderLine('FT', { font: 'label', sizePx: 76, color: COLORS.amberMuted });
-    return [number.place(MARGIN_PX, 384), unit.place(MARGIN_PX + number.width + 10, 384)];
+    return [number.createOverlay(MARGIN_PX, 384), unit.createOverlay(MARGIN_PX + number.width + 10, 384)];
 }
 
 async function drawName({ displayName, verified }: HomeRunDetail): Promise<OverlayOptions[]> {
@@ -36,7 +39,7 @@ async function drawName({ displayName, verified }: HomeRunDetail): Promise<Overl
         : { font: 'display', sizePx: 66, color: COLORS.chalk };
     const name = await renderFittedLine(isolateDirection(displayName), style, TEXT_WIDTH_PX - (verified ? BADGE_SPACE_PX : 0));
     const badge = { input: path.join(ASSET_DIRECTORY, 'verified.svg'), left: MARGIN_PX + name.width + 16, top: 428 };
-    return [name.place(MARGIN_PX, 474), ...(verified ? [badge] : [])];
+    return [name.createOverlay(MARGIN_PX, 474), ...(verified ? [badge] : [])];
 }
 
 async function drawFacts(homeRun: HomeRunDetail): Promise<OverlayOptions[]> {
@@ -54,7 +57,7 @@ async function drawFacts(homeRun: HomeRunDetail): Promise<OverlayOptions[]> {
         TEXT_WIDTH_PX
     );
     const venue = await renderFittedLine(venueText, venueStyle, TEXT_WIDTH_PX);
-    return [rank.place(MARGIN_PX, 529), venue.place(MARGIN_PX, 569)];
+    return [rank.createOverlay(MARGIN_PX, 529), venue.createOverlay(MARGIN_PX, 569)];
 }
 
 async function drawMap(homeRun: HomeRunDetail, tileDirectory: string | undefined): Promise<OverlayOptions[]> {

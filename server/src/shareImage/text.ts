@@ -25,7 +25,7 @@ export interface TextStyle {
 interface TextLine {
     /** The width of the text itself. */
     width: number;
-    place(left: number, baselineY: number): OverlayOptions;
+    createOverlay(left: number, baselineY: number): OverlayOptions;
 }
 
 let fontRegistration: Promise<unknown> | undefined;
@@ -63,7 +63,7 @@ export async function renderLine(text: string, { font, sizePx, color }: TextStyl
         .toBuffer({ resolveWithObject: true });
     return {
         width: Math.round(info.width - strutSizePx * 0.2),
-        place: (left, baselineY) => ({
+        createOverlay: (left, baselineY) => ({
             input: data,
             raw: { width: info.width, height: info.height, channels: info.channels },
             left: Math.round(left),

@@ -7,7 +7,7 @@ import { createStorageError, type MediaStorage } from './mediaStorage.ts';
 
 const CONNECTION_TIMEOUT_MS = 3_000;
 const DEFAULT_IDLE_TIMEOUT_MS = 15_000;
-const MAX_ATTEMPTS = 2;
+const MAX_ATTEMPT_COUNT = 2;
 /** Each download holds a socket for as long as its client reads; the default of 50 would queue the others. */
 const AGENT_OPTIONS = { maxSockets: 1024 };
 
@@ -32,7 +32,7 @@ function createClient({ endpoint, region, accessKeyId, secretAccessKey, idleTime
         forcePathStyle: true,
         requestChecksumCalculation: 'WHEN_REQUIRED',
         responseChecksumValidation: 'WHEN_REQUIRED',
-        maxAttempts: MAX_ATTEMPTS,
+        maxAttempts: MAX_ATTEMPT_COUNT,
         requestHandler: {
             connectionTimeout: CONNECTION_TIMEOUT_MS,
             socketTimeout: idleTimeoutMs ?? DEFAULT_IDLE_TIMEOUT_MS,

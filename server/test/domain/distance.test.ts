@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getDistanceFt, getDistanceM, getOffset, isDistanceInRange, offsetPosition } from '../../src/domain/index.ts';
 
@@ -13,25 +13,25 @@ const positionArbitrary = fc.record({
 const offsetArbitrary = fc.record({ eastM: fc.integer({ min: -150, max: 150 }), northM: fc.integer({ min: -150, max: 150 }) });
 
 describe('getDistanceM', () => {
-    it('measures one degree of latitude as 111,195 m', () => {
+    test('measures one degree of latitude as 111,195 m', () => {
         expect(getDistanceM({ lat: 40, lng: -100 }, { lat: 41, lng: -100 })).toBeCloseTo(111_195.08, 1);
     });
 
-    it('halves a longitude difference at latitude 60', () => {
+    test('halves a longitude difference at latitude 60', () => {
         expect(getDistanceM({ lat: 60, lng: -150 }, { lat: 60, lng: -150.001 })).toBeCloseTo(55.5975, 3);
     });
 
-    it('takes the short path across the antimeridian', () => {
+    test('takes the short path across the antimeridian', () => {
         expect(getDistanceM({ lat: 0, lng: 179.9995 }, { lat: 0, lng: -179.9995 })).toBeCloseTo(111.195, 2);
     });
 
-    it('is zero for identical positions', () => {
+    test('is zero for identical positions', () => {
         expect(getDistanceM(PLATE, PLATE)).toBe(0);
     });
 });
 
 describe('getDistanceFt', () => {
-    it.each([
+    test.each([
         [100, 328],
         [160, 525],
         [30.32, 99],
@@ -44,7 +44,7 @@ describe('getDistanceFt', () => {
 });
 
 describe('isDistanceInRange', () => {
-    it.each([
+    test.each([
         [99, false],
         [100, true],
         [450, true],
@@ -55,7 +55,7 @@ describe('isDistanceInRange', () => {
 });
 
 describe('offsetPosition', () => {
-    it('agrees with the great-circle distance within 1 cm at US latitudes', () => {
+    test('agrees with the great-circle distance within 1 cm at US latitudes', () => {
         const property = fc.property(positionArbitrary, offsetArbitrary, (origin, offset) => {
             const distanceM = getDistanceM(origin, offsetPosition(origin, offset));
             expect(Math.abs(distanceM - Math.hypot(offset.eastM, offset.northM))).toBeLessThan(0.01);
@@ -63,7 +63,7 @@ describe('offsetPosition', () => {
         fc.assert(property, { seed: SEED });
     });
 
-    it('is inverted by getOffset', () => {
+    test('is inverted by getOffset', () => {
         const property = fc.property(positionArbitrary, offsetArbitrary, (origin, offset) => {
             expect(getOffset(origin, offsetPosition(origin, offset))).toEqual({
                 eastM: expect.closeTo(offset.eastM, 5),

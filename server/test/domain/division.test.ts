@@ -1,21 +1,21 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { computeDivision, getDivision, getSeasonYear } from '../../src/domain/index.ts';
 
 describe('computeDivision', () => {
-    it('uses the age reached by May 1', () => {
+    test('uses the age reached by May 1', () => {
         expect(computeDivision({ birthYear: 2014, bornAfterMay1: false }, 2026)).toBe('12U');
     });
 
-    it('subtracts a year for a birthday after May 1', () => {
+    test('subtracts a year for a birthday after May 1', () => {
         expect(computeDivision({ birthYear: 2014, bornAfterMay1: true }, 2026)).toBe('11U');
     });
 
-    it('clamps a younger player to 8U', () => {
+    test('clamps a younger player to 8U', () => {
         expect(computeDivision({ birthYear: 2021, bornAfterMay1: true }, 2026)).toBe('8U');
     });
 
-    it('clamps an older player to 14U', () => {
+    test('clamps an older player to 14U', () => {
         expect(computeDivision({ birthYear: 2009, bornAfterMay1: false }, 2026)).toBe('14U');
     });
 });
@@ -23,17 +23,17 @@ describe('computeDivision', () => {
 describe('getDivision', () => {
     const birthData = { birthYear: 2014, bornAfterMay1: false };
 
-    it('advances with the season year', () => {
+    test('advances with the season year', () => {
         expect([2025, 2026].map((year) => getDivision({ ...birthData, divisionOverride: null }, year))).toEqual(['11U', '12U']);
     });
 
-    it('applies an override in every season', () => {
+    test('applies an override in every season', () => {
         expect([2025, 2026].map((year) => getDivision({ ...birthData, divisionOverride: '13U' }, year))).toEqual(['13U', '13U']);
     });
 });
 
 describe('getSeasonYear', () => {
-    it.each(['2026-01-01', '2026-12-31'])('returns the calendar year of %s', (date) => {
+    test.each(['2026-01-01', '2026-12-31'])('returns the calendar year of %s', (date) => {
         expect(getSeasonYear(date)).toBe(2026);
     });
 });

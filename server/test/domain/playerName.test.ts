@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getDisplayName, isValidName, MAX_NAME_LENGTH, normalizeText } from '../../src/domain/index.ts';
 
 describe('getDisplayName', () => {
-    it.each([
+    test.each([
         ['Sam', 'Rivera', 'Sam R.'],
         ['Sam Rivera', 'rivera', 'Sam R.'],
         ['Ashlee', 'Lee', 'Ashlee L.'],
@@ -21,21 +21,21 @@ describe('getDisplayName', () => {
 });
 
 describe('normalizeText', () => {
-    it('trims and collapses whitespace', () => {
+    test('trims and collapses whitespace', () => {
         expect(normalizeText(' \tde  la\u00a0Cruz\n')).toBe('de la Cruz');
     });
 
-    it('removes the direction controls and zero-width spaces of pasted text', () => {
+    test('removes the direction controls and zero-width spaces of pasted text', () => {
         expect(normalizeText('\u202aJosé\u200b\u202c')).toBe('José');
     });
 
-    it('composes a combining accent', () => {
+    test('composes a combining accent', () => {
         expect(normalizeText('Zoe\u0308')).toBe('Zo\u00eb');
     });
 });
 
 describe('isValidName', () => {
-    it.each([
+    test.each([
         "O'Brien",
         'O’Brien',
         'Zoë',
@@ -53,11 +53,11 @@ describe('isValidName', () => {
         expect(isValidName(name)).toBe(true);
     });
 
-    it.each(['', "-'.", 'Sam 555-0100', '<b>Sam</b>', 'sam@example.com', 'Sam ⚾'])('rejects "%s"', (name) => {
+    test.each(['', "-'.", 'Sam 555-0100', '<b>Sam</b>', 'sam@example.com', 'Sam ⚾'])('rejects "%s"', (name) => {
         expect(isValidName(name)).toBe(false);
     });
 
-    it('rejects a name longer than MAX_NAME_LENGTH', () => {
+    test('rejects a name longer than MAX_NAME_LENGTH', () => {
         expect(isValidName('a'.repeat(MAX_NAME_LENGTH + 1))).toBe(false);
     });
 });

@@ -41,20 +41,20 @@ describe('when a process is killed', () => {
         const jpeg = await createJpeg();
         const pause = await deployment.pauseBefore('INSERT', 'media');
         const outcome = sendRequest(deployment.postMedia(deployment.servers[0], jpeg, 'key'));
-        const survivor = await deployment.killPausedServer(pause);
+        const remainingServer = await deployment.killPausedServer(pause);
 
         expect(await outcome).toBe('ECONNRESET');
         expect(await deployment.listStoredFiles()).toHaveLength(2);
-        await expectOnlyUpload((await deployment.postMedia(survivor, jpeg, 'key').expect(201)).body.id);
+        await expectOnlyUpload((await deployment.postMedia(remainingServer, jpeg, 'key').expect(201)).body.id);
     });
 
     test('during a conversion, the other process finishes it', async () => {
         const pause = await deployment.pauseBefore('UPDATE', 'media');
         const { body } = await deployment.postMedia(deployment.servers[0], await createVideo()).expect(201);
-        const survivor = await deployment.killPausedServer(pause);
+        const remainingServer = await deployment.killPausedServer(pause);
 
         await expectOnlyUpload(body.id);
-        await survivor.request(deployment.account).get(`/media/${body.id}/content`).expect(200);
+        await remainingServer.request(deployment.account).get(`/media/${body.id}/content`).expect(200);
     });
 
     test('during an approval, a retry gives one ranked home run, one decision and one push', async () => {
@@ -65,12 +65,12 @@ describe('when a process is killed', () => {
         const postApproval = (server) => server.request(reviewer).post(`/review/homeruns/${id}/approve`).send({ revision });
         const pause = await deployment.pauseBefore('INSERT', 'distance_counts');
         const outcome = sendRequest(postApproval(first));
-        const survivor = await deployment.killPausedServer(pause);
+        const remainingServer = await deployment.killPausedServer(pause);
 
         expect(await outcome).toBe('ECONNRESET');
-        await postApproval(survivor).expect(204);
+        await postApproval(remainingServer).expect(204);
         await deployment.waitForJobs();
-        expect((await survivor.request().get('/leaderboard?division=12U')).body.items).toMatchObject([{ id, rank: 1 }]);
+        expect((await remainingServer.request().get('/leaderboard?division=12U')).body.items).toMatchObject([{ id, rank: 1 }]);
         expect(await deployment.db.selectFrom('distanceCounts').select('homeRunCount').distinct().execute()).toEqual([
             { homeRunCount: 1 },
         ]);

@@ -20,7 +20,7 @@ function getFile(viewer?, variant = 'content') {
     return server.request(viewer).get(`/media/${fixture.input.mediaIds[0]}/${variant}`).responseType('blob');
 }
 
-function approve() {
+function approveSubmission() {
     return runTransition(server, approveHomeRun, homeRunId);
 }
 
@@ -44,7 +44,7 @@ describe.each(['content', 'thumbnail'])('visibility of the %s', (variant) => {
     });
 
     test('approved media is for everyone', async () => {
-        await approve();
+        await approveSubmission();
         expect(await listViewers()).toEqual(['guest', 'other', 'owner', 'reviewer']);
     });
 
@@ -53,12 +53,12 @@ describe.each(['content', 'thumbnail'])('visibility of the %s', (variant) => {
         ['player', () => runTransition(server, hidePlayer, fixture.player.id)],
         ['item', () => server.db.updateTable('media').set({ hiddenAt: new Date() }).execute()],
     ])('hiding the %s makes it private again', async (_target, hide) => {
-        await approve().then(hide);
+        await approveSubmission().then(hide);
         expect(await listViewers()).toEqual(['owner', 'reviewer']);
     });
 
     test('media of a deleted home run is for no one', async () => {
-        await approve();
+        await approveSubmission();
         await runTransition(server, deleteHomeRun, homeRunId);
         expect(await listViewers()).toEqual([]);
     });
@@ -70,13 +70,13 @@ describe('caching', () => {
     });
 
     test('public media is revalidated with its ETag', async () => {
-        await approve();
+        await approveSubmission();
         const { headers } = await getFile().expect('Cache-Control', 'no-cache');
         await getFile().set('If-None-Match', headers.etag).expect(304);
     });
 
     test('revalidation fails once the home run is hidden', async () => {
-        await approve();
+        await approveSubmission();
         const { headers } = await getFile();
         await runTransition(server, hideHomeRun, homeRunId);
         await getFile().set('If-None-Match', headers.etag).expect(404);

@@ -30,10 +30,10 @@ test.each([
     ['get', (storage) => storage.get('ab/key')],
     ['delete', (storage) => storage.delete('ab/key')],
 ])('%s of the S3 driver gives 503 when the store never responds', async (_name, runOperation) => {
-    const silentServer = createServer(() => {}).listen(0, '127.0.0.1');
-    onTestFinished(() => silentServer.close().closeAllConnections());
-    await once(silentServer, 'listening');
-    const endpoint = `http://127.0.0.1:${silentServer.address().port}`;
+    const unresponsiveServer = createServer(() => {}).listen(0, '127.0.0.1');
+    onTestFinished(() => unresponsiveServer.close().closeAllConnections());
+    await once(unresponsiveServer, 'listening');
+    const endpoint = `http://127.0.0.1:${unresponsiveServer.address().port}`;
     const options = {
         endpoint,
         region: 'us-east-1',

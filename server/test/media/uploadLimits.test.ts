@@ -21,11 +21,11 @@ beforeEach(async () => {
     account = await createAccount(server);
 });
 
-function padTo(bytes, byteCount) {
+function padBytes(bytes, byteCount) {
     return Buffer.concat([bytes], byteCount);
 }
 
-function truncate(bytes) {
+function truncateBytes(bytes) {
     return bytes.subarray(0, bytes.length * 0.8);
 }
 
@@ -51,18 +51,18 @@ test.each([
     ['a GIF', 415, 'media_type_unsupported', () => createImage().gif().toBuffer()],
     ['an SVG', 415, 'media_type_unsupported', () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
     ['an MP4 with only sound', 415, 'media_type_unsupported', () => createVideo({ outputArguments: ['-vn'] })],
-    ['a truncated JPEG', 422, 'media_corrupt', async () => truncate(await createNoisyJpeg())],
+    ['a truncated JPEG', 422, 'media_corrupt', async () => truncateBytes(await createNoisyJpeg())],
     ['a HEIC without its header boxes', 422, 'media_corrupt', async () => (await readHeic()).subarray(0, 60)],
     ['a video without an index', 422, 'media_corrupt', async () => (await createVideo()).subarray(0, 1000)],
     [
         'a truncated faststart video',
         422,
         'media_corrupt',
-        async () => truncate(await createVideo({ outputArguments: ['-movflags', 'faststart'] })),
+        async () => truncateBytes(await createVideo({ outputArguments: ['-movflags', 'faststart'] })),
     ],
     ['a video of 62 s', 422, 'video_too_long', () => createVideo({ durationS: 62 })],
     ['a photo of more than 100 megapixels', 413, 'photo_too_many_pixels', createOversizedJpeg],
-    ['a photo one byte over the limit', 413, 'photo_too_large', async () => padTo(await createJpeg(), MAX_PHOTO_BYTES + 1)],
+    ['a photo one byte over the limit', 413, 'photo_too_large', async () => padBytes(await createJpeg(), MAX_PHOTO_BYTES + 1)],
 ])('%s gets %i %s and leaves no file', async (_name, status, code, createBytes) => {
     const upload = startUpload(server.httpServer.address().port, account, Buffer.alloc(0));
     upload.finish(await createBytes());
@@ -71,12 +71,13 @@ test.each([
 });
 
 test('a photo of exactly the size limit is accepted', async () => {
-    await postMedia(server, account, padTo(await createJpeg(), MAX_PHOTO_BYTES)).expect(201);
+    await postMedia(server, account, padBytes(await createJpeg(), MAX_PHOTO_BYTES)).expect(201);
 });
 
 describe('before the body has arrived', () => {
     async function getEarlyResponse(firstBytes, fileSize) {
-        return (await startUpload(server.httpServer.address().port, account, padTo(firstBytes, 8192), { fileSize }).outcome).body;
+        return (await startUpload(server.httpServer.address().port, account, padBytes(firstBytes, 8192), { fileSize }).outcome)
+            .body;
     }
 
     test('an oversized video is refused', async () => {
@@ -102,7 +103,7 @@ describe('with the most uploads in progress', () => {
     let uploads;
 
     beforeEach(async () => {
-        const firstBytes = padTo(await createJpeg(), 8192);
+        const firstBytes = padBytes(await createJpeg(), 8192);
         const { port } = server.httpServer.address();
         uploads = Array.from({ length: MAX_ACTIVE_UPLOAD_COUNT }, () => startUpload(port, account, firstBytes));
         await expect.poll(listFiles, POLL_OPTIONS).toHaveLength(MAX_ACTIVE_UPLOAD_COUNT);

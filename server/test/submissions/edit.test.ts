@@ -28,7 +28,7 @@ async function editHomeRun(overrides) {
     return (await fixture.putHomeRun(id, overrides).expect(200)).body;
 }
 
-function reject() {
+function rejectSubmission() {
     return runTransition(server, (transaction) => rejectHomeRun(transaction, id, 'Blurry photo'), id);
 }
 
@@ -53,7 +53,7 @@ describe('editing', () => {
 
     test.each([
         ['approved', () => runTransition(server, approveHomeRun, id)],
-        ['rejected', reject],
+        ['rejected', rejectSubmission],
     ])('is refused once the home run is %s', async (_status, decide) => {
         await decide();
         expect((await fixture.putHomeRun(id)).body.code).toBe('home_run_not_editable');
@@ -106,7 +106,7 @@ describe('editing', () => {
 
 describe('replacing a rejected home run', () => {
     test('reuses its media and deletes it', async () => {
-        await reject();
+        await rejectSubmission();
         const replacement = await fixture.submitHomeRun({ replacesHomeRunId: id });
         await server.runJobs();
         const { body } = await server.request(fixture.account).get('/submissions');
@@ -116,14 +116,14 @@ describe('replacing a rejected home run', () => {
 
     test('with a new photo keeps the check-in and the witness', async () => {
         await fixture.confirmWitness(id);
-        await reject();
+        await rejectSubmission();
         const replacement = await fixture.submitHomeRun({ replacesHomeRunId: id, ...(await changes.media()) });
         expect(replacement).toMatchObject({ verified: true, witness: { state: 'confirmed' } });
     });
 
     test('with new pins needs a new witness', async () => {
         await fixture.confirmWitness(id);
-        await reject();
+        await rejectSubmission();
         const replacement = await fixture.submitHomeRun({ replacesHomeRunId: id, ...changes.pins() });
         expect(replacement).toMatchObject({
             checkedIn: true,
@@ -133,7 +133,7 @@ describe('replacing a rejected home run', () => {
     });
 
     test('succeeds after its owner has deleted it', async () => {
-        await reject();
+        await rejectSubmission();
         await server.request(fixture.account).delete(`/homeruns/${id}`).expect(204);
         await fixture.postHomeRun({ replacesHomeRunId: id, ...(await changes.media()) }).expect(201);
     });

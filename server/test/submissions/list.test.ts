@@ -15,8 +15,8 @@ beforeEach(async () => {
     ballpark = await createBallpark(server);
 });
 
-function createHomeRun(overrides = {}, hitter = player) {
-    return createPendingHomeRun(server, hitter, ballpark, overrides);
+function createHomeRun(overrides = {}, homeRunPlayer = player) {
+    return createPendingHomeRun(server, homeRunPlayer, ballpark, overrides);
 }
 
 async function listSubmissions(query = {}) {

@@ -20,7 +20,11 @@ export async function createApprovedHomeRun(...parameters: Parameters<typeof cre
 }
 
 /** Inserts the row of a processed photo, without files. */
-export function attachPhoto(server: TestServer, homeRun: { id: string; accountId: string }, overrides: { hiddenAt?: Date } = {}) {
+export function insertPhotoRow(
+    server: TestServer,
+    homeRun: { id: string; accountId: string },
+    overrides: { hiddenAt?: Date } = {}
+) {
     const photo = { kind: 'photo', status: 'ready', bytes: 1_000, width: 800, height: 600, position: 0 } as const;
     return server.db
         .insertInto('media')

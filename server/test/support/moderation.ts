@@ -80,15 +80,3 @@ export async function isPublic(server: TestServer, { targetType, targetId }: Tar
 export function listDecisions(server: TestServer) {
     return server.db.selectFrom('reviewDecisions').selectAll().orderBy('id').execute();
 }
-
-/** Follows `nextCursor` to the last page. */
-export async function listAllItems(server: TestServer, caller: Caller, path: string) {
-    const items = [];
-    let cursor;
-    do {
-        const { body } = await server.request(caller).get(path).query({ cursor }).expect(200);
-        items.push(...body.items);
-        cursor = body.nextCursor;
-    } while (cursor);
-    return items;
-}

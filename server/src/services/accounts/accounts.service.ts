@@ -22,6 +22,11 @@ export function toAccount(account: AccountRow): Account {
     };
 }
 
+/** `phone` is E.164. */
+export function findAccountByPhone(db: Database, phone: string): Promise<AccountRow | undefined> {
+    return db.selectFrom('accounts').selectAll().where('phone', '=', phone).executeTakeFirst();
+}
+
 export function findOrCreateAccount(db: Database, phone: string): Promise<AccountRow> {
     return db
         .insertInto('accounts')

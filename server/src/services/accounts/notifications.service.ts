@@ -21,7 +21,7 @@ interface PushHomeRun {
 }
 
 /** The text shows on a lock screen and passes through third-party push services, so it names no child and no ballpark. */
-function formatMessage(event: PushData['event'], homeRun: PushHomeRun): { title: string; body: string } {
+function formatPushMessage(event: PushData['event'], homeRun: PushHomeRun): { title: string; body: string } {
     const subject = `${homeRun.distanceFt} ft home run`;
     switch (event) {
         case 'approved':
@@ -60,7 +60,7 @@ export async function sendPush({ db, logger, pushSender }: AppContext, data: Pus
         .executeTakeFirst();
     if (!homeRun) return;
 
-    const { title, body } = formatMessage(data.event, homeRun);
+    const { title, body } = formatPushMessage(data.event, homeRun);
     try {
         await pushSender.send(homeRun.accountId, title, body, data);
     } catch (error) {

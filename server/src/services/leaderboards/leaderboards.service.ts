@@ -3,7 +3,12 @@ import { z } from 'zod';
 
 import type { AppContext } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
-import type { BoardQuery, DistanceCount, LeaderboardEntry, LeaderboardQuery } from '../../schemas/leaderboards.schemas.ts';
+import type {
+    NationalLeaderboardQuery,
+    DistanceCount,
+    LeaderboardEntry,
+    LeaderboardQuery,
+} from '../../schemas/leaderboards.schemas.ts';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT, type Page } from '../../utils/cursor.ts';
 import {
     selectPublicHomeRunSummaries,
@@ -12,14 +17,14 @@ import {
     type HomeRunSummaryRow,
 } from './homeRunSummaries.service.ts';
 import { NATIONAL_REGION } from './leaderboardCounts.service.ts';
-import { RANK_KEY_SQL, selectRank, selectRankOnBoard } from './ranks.service.ts';
+import { RANK_KEY_SQL, selectRank, selectRankOnLeaderboard } from './ranks.service.ts';
 import { getRecencyKey, orderByRecency, recencyKeySchema } from './recencyOrder.ts';
 
 const rankKeySchema = z.tuple([z.int(), z.string(), z.string(), z.string()]);
 
 type RankedRow = HomeRunSummaryRow & { rank: number };
 
-function selectBoardRows(db: Database, { division, game, state }: LeaderboardQuery): HomeRunSummaryQuery {
+function selectLeaderboardRows(db: Database, { division, game, state }: LeaderboardQuery): HomeRunSummaryQuery {
     const rowQuery = selectPublicHomeRunSummaries(db)
         .where('homeRuns.division', '=', division)
         .where('homeRuns.gameType', '=', game)
@@ -32,7 +37,7 @@ async function loadLongestPage({ db, config }: AppContext, query: LeaderboardQue
     const lastKey = decodeCursor(config.HMAC_SECRET, query.cursor, rankKeySchema);
     const rank = selectRank(query.state ? 'state' : 'national');
     const firstRank = sql<number | null>`CASE WHEN row_number() OVER (ORDER BY ${RANK_KEY_SQL}) = 1 THEN ${rank} END`;
-    const rows = await selectBoardRows(db, query)
+    const rows = await selectLeaderboardRows(db, query)
         .select(['homeRuns.submittedAt', firstRank.as('firstRank')])
         .where(lastKey ? sql<SqlBool>`(${RANK_KEY_SQL}) > (${sql.join(lastKey)})` : sql.lit(true))
         .orderBy(RANK_KEY_SQL)
@@ -43,7 +48,7 @@ async function loadLongestPage({ db, config }: AppContext, query: LeaderboardQue
 
 async function loadRecentPage({ db, config }: AppContext, query: LeaderboardQuery): Promise<Page<RankedRow>> {
     const lastKey = decodeCursor(config.HMAC_SECRET, query.cursor, recencyKeySchema);
-    const rowQuery = selectBoardRows(db, query).select(['homeRuns.submittedAt', selectRankOnBoard(query).as('rank')]);
+    const rowQuery = selectLeaderboardRows(db, query).select(['homeRuns.submittedAt', selectRankOnLeaderboard(query).as('rank')]);
     return createPage(config.HMAC_SECRET, await orderByRecency(rowQuery, lastKey).execute(), getRecencyKey);
 }
 
@@ -54,7 +59,7 @@ export async function getLeaderboard(context: AppContext, query: LeaderboardQuer
     return { items: items.map((row) => ({ ...toHomeRunSummary(row), rank: row.rank })), nextCursor };
 }
 
-export function getDistanceDistribution(db: Database, { division, game }: BoardQuery): Promise<DistanceCount[]> {
+export function getDistanceDistribution(db: Database, { division, game }: NationalLeaderboardQuery): Promise<DistanceCount[]> {
     return db
         .selectFrom('distanceCounts')
         .select(['distanceFt', 'homeRunCount as count'])

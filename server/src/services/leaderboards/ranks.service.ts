@@ -44,7 +44,7 @@ export function selectRank(scope: RankScope): RawBuilder<number> {
 }
 
 /** Equals `selectRank` for public rows of one leaderboard, and reads its distance counts once per query instead of per row. */
-export function selectRankOnBoard({ division, game, state }: LeaderboardQuery): RawBuilder<number> {
+export function selectRankOnLeaderboard({ division, game, state }: LeaderboardQuery): RawBuilder<number> {
     const longerCountsByDistance = sql`(
         SELECT jsonb_object_agg(distance_ft, longer_count) FROM (
             SELECT distance_ft, sum(home_run_count) OVER (ORDER BY distance_ft DESC) - home_run_count AS longer_count

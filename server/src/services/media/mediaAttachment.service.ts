@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../database/database.ts';
 import { MAX_PHOTO_COUNT } from '../../domain/index.ts';
 import { ApiError } from '../../errors.ts';
-import { enqueueJob } from '../../jobs/job.ts';
+import { enqueueJob, PURGE_JOB } from '../../jobs/job.ts';
 
 interface Attachment {
     accountId: string;
@@ -66,5 +66,5 @@ export async function setHomeRunMedia(transaction: DatabaseTransaction, attachme
         .where('id', 'not in', mediaIds)
         .where('deletedAt', 'is', null)
         .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) await enqueueJob(transaction, 'purgeDeleted');
+    if (numUpdatedRows > 0) await enqueueJob(transaction, PURGE_JOB);
 }

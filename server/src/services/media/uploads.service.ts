@@ -8,12 +8,13 @@ import type { Database } from '../../database/database.ts';
 import type { DB, Media } from '../../database/schema.generated.ts';
 import { UNATTACHED_MEDIA_TTL_DAYS } from '../../domain/index.ts';
 import { ApiError, type ErrorCode } from '../../errors.ts';
-import { enqueueJob } from '../../jobs/job.ts';
+import { enqueueJob, PURGE_JOB } from '../../jobs/job.ts';
 import type { MediaFormat } from '../../media/formats.ts';
 import { convertPhoto, probePhoto } from '../../media/photo.ts';
 import { probeVideo } from '../../media/probeVideo.ts';
 import { withTemporaryDirectory } from '../../media/temporaryDirectory.ts';
 import type { Upload } from '../../schemas/media.schemas.ts';
+import { lockAccount } from '../locks.service.ts';
 import { consumeRateLimit, DAY_S, type RateLimit } from '../rateLimits.service.ts';
 import { enqueueConversion } from './mediaConversion.service.ts';
 import { deleteMediaFiles, storeConvertedFiles, storeOriginalFile } from './mediaFiles.service.ts';
@@ -60,12 +61,7 @@ async function insertUpload(
 ): Promise<Upload> {
     const upload = await context.db.transaction().execute(async (transaction) => {
         // The lock serializes repeats of a key, and orders this insert with the deletion of the account.
-        const account = await transaction
-            .selectFrom('accounts')
-            .select('deletedAt')
-            .where('id', '=', owner.accountId)
-            .forNoKeyUpdate()
-            .executeTakeFirst();
+        const account = await lockAccount(transaction, owner.accountId);
         if (!account || account.deletedAt) return undefined;
         const existingUpload = await findUploadByKey(transaction, owner);
         if (existingUpload) return existingUpload;
@@ -137,5 +133,5 @@ export async function expireUnattachedUploads({ db, getTime }: AppContext): Prom
         .where('deletedAt', 'is', null)
         .where('createdAt', '<', new Date(now.getTime() - UNATTACHED_MEDIA_TTL_DAYS * DAY_S * 1000))
         .execute();
-    await enqueueJob(db, 'purgeDeleted');
+    await enqueueJob(db, PURGE_JOB);
 }

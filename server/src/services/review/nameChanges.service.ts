@@ -17,7 +17,7 @@ export async function listNameChanges(
     reviewerAccountId: string,
     cursor?: string
 ): Promise<Page<NameChange>> {
-    const after = decodeCursor(config.HMAC_SECRET, cursor, sortKeySchema);
+    const lastKey = decodeCursor(config.HMAC_SECRET, cursor, sortKeySchema);
     let query = db
         .selectFrom('players')
         .select((eb) => [
@@ -32,7 +32,7 @@ export async function listNameChanges(
         .orderBy('nameChangeRequestedAt')
         .orderBy('id')
         .limit(PAGE_QUERY_LIMIT);
-    if (after) query = query.where(sql<boolean>`(name_change_requested_at, id) > (${after.requestedAt}, ${after.playerId})`);
+    if (lastKey) query = query.where(sql<boolean>`(name_change_requested_at, id) > (${lastKey.requestedAt}, ${lastKey.playerId})`);
     return createPage(config.HMAC_SECRET, await query.execute(), ({ requestedAt, playerId }) => ({ requestedAt, playerId }));
 }
 

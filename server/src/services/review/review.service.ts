@@ -4,7 +4,7 @@ import type { AppContext } from '../../context.ts';
 import type { DatabaseTransaction } from '../../database/database.ts';
 import type { ReviewDecisions } from '../../database/schema.generated.ts';
 import { ApiError } from '../../errors.ts';
-import { enqueueJob } from '../../jobs/job.ts';
+import { enqueueJob, PURGE_JOB } from '../../jobs/job.ts';
 import { enqueuePush } from '../accounts/notifications.service.ts';
 import { lockHomeRun } from '../locks.service.ts';
 import { isAccountSuspended, suspendAccount } from '../safety/suspensions.service.ts';
@@ -40,7 +40,7 @@ async function removeMedia(transaction: DatabaseTransaction, homeRunId: string, 
         .set({ deletedAt: now })
         .where('id', 'in', [...mediaIds])
         .execute();
-    await enqueueJob(transaction, 'purgeDeleted');
+    await enqueueJob(transaction, PURGE_JOB);
 }
 
 export function approveSubmission(

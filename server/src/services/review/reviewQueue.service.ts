@@ -20,9 +20,9 @@ export async function listPendingHomeRuns(
     cursor?: string
 ): Promise<Page<ReviewItem>> {
     const { db, config } = context;
-    const after = decodeCursor(config.HMAC_SECRET, cursor, sortKeySchema);
+    const lastKey = decodeCursor(config.HMAC_SECRET, cursor, sortKeySchema);
     let pageIds = db.selectFrom('homeRuns').select('id').where(isQueuedHomeRun(reviewerAccountId));
-    if (after) pageIds = pageIds.where(sql<boolean>`(submitted_at, id) > (${after.submittedAt}, ${after.id})`);
+    if (lastKey) pageIds = pageIds.where(sql<boolean>`(submitted_at, id) > (${lastKey.submittedAt}, ${lastKey.id})`);
 
     const rows = await selectHomeRunSummaries(db)
         .select(['plateLat', 'plateLng', 'landLat', 'landLng', 'pinSource', 'revision', 'checkInDistanceM', 'submittedAt'])

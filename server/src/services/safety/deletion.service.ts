@@ -1,17 +1,13 @@
 import type { AppContext } from '../../context.ts';
 import { deleteSignInCode } from '../accounts/auth.service.ts';
+import { lockAccount } from '../locks.service.ts';
 import { deleteRateLimits } from '../rateLimits.service.ts';
 import { deleteAccountPlayers } from '../status.service.ts';
 
 /** Unpublishes all content, frees the phone number and revokes every session; the purge job then removes the data. Idempotent. */
 export async function deleteAccount(context: AppContext, accountId: string): Promise<void> {
     await context.db.transaction().execute(async (transaction) => {
-        const account = await transaction
-            .selectFrom('accounts')
-            .select('phone')
-            .where('id', '=', accountId)
-            .forNoKeyUpdate()
-            .executeTakeFirst();
+        const account = await lockAccount(transaction, accountId);
         if (!account?.phone) return;
 
         const deletedAt = context.getTime();

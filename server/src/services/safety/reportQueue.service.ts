@@ -44,7 +44,7 @@ export async function listReportCases(
     reviewerAccountId: string,
     cursor?: string
 ): Promise<Page<ReportCase>> {
-    const after = decodeCursor(config.HMAC_SECRET, cursor, sortKeySchema);
+    const lastKey = decodeCursor(config.HMAC_SECRET, cursor, sortKeySchema);
     let query = db
         .selectFrom('reportCases')
         .leftJoin('removalRequests', 'removalRequests.id', 'reportCases.targetId')
@@ -73,9 +73,9 @@ export async function listReportCases(
         .orderBy('openedAt')
         .orderBy('targetId')
         .limit(PAGE_QUERY_LIMIT);
-    if (after) {
+    if (lastKey) {
         query = query.where(
-            sql<boolean>`(priority, opened_at, target_id) > (${after.priority}, ${after.openedAt}, ${after.targetId})`
+            sql<boolean>`(priority, opened_at, target_id) > (${lastKey.priority}, ${lastKey.openedAt}, ${lastKey.targetId})`
         );
     }
     const page = createPage(config.HMAC_SECRET, await query.execute(), (row) => ({

@@ -9,8 +9,11 @@ import { lockHomeRun } from '../locks.service.ts';
 export type HomeRunRow = Selectable<HomeRuns>;
 
 /** A home run takes a check-in or a witness only in these statuses. */
-export function isActiveStatus(status: HomeRunStatus): boolean {
-    return status === 'pending' || status === 'approved';
+export const ACTIVE_STATUSES: readonly HomeRunStatus[] = ['pending', 'approved'];
+
+export function assertStatus({ id, status }: HomeRunRow, expectedStatuses: readonly HomeRunStatus[]): void {
+    if (expectedStatuses.includes(status)) return;
+    throw new ApiError('home_run_not_editable', `Home run ${id} has status ${status}; expected ${expectedStatuses.join(' or ')}`);
 }
 
 /** Checks the owner before it locks, so that an id in a request cannot lock the rows of another account. */
@@ -40,11 +43,6 @@ export async function lockActiveHomeRun(
     homeRunId: string
 ): Promise<HomeRunRow> {
     const homeRun = await lockOwnHomeRun(transaction, accountId, homeRunId);
-    if (!isActiveStatus(homeRun.status)) {
-        throw new ApiError(
-            'home_run_not_editable',
-            `Home run ${homeRunId} has status ${homeRun.status}; expected pending or approved`
-        );
-    }
+    assertStatus(homeRun, ACTIVE_STATUSES);
     return homeRun;
 }

@@ -12,7 +12,7 @@ import { getWitnessSummary, listWitnessRequests } from './witnessLinks.service.t
 
 const sortKeySchema = z.tuple([z.iso.datetime(), z.uuid()]);
 
-const IS_PERSONAL_BEST = sql<boolean>`
+const IS_PERSONAL_BEST_SQL = sql<boolean>`
     home_runs.status IN ('pending', 'approved') AND NOT EXISTS (
         SELECT FROM home_runs AS other
         WHERE other.player_id = home_runs.player_id AND other.id <> home_runs.id AND other.distance_ft >= home_runs.distance_ft
@@ -32,7 +32,7 @@ async function querySubmissions(context: AppContext, accountId: string, conditio
             'ballparks.state as ballparkState',
             'lat',
             'lng',
-            IS_PERSONAL_BEST.as('isPersonalBest'),
+            IS_PERSONAL_BEST_SQL.as('isPersonalBest'),
         ])
         .where('homeRuns.accountId', '=', accountId)
         .where('homeRuns.deletedAt', 'is', null)
@@ -66,9 +66,9 @@ export async function listSubmissions(
     { playerId, cursor }: { playerId?: string; cursor?: string }
 ): Promise<Page<Submission>> {
     const secret = context.config.HMAC_SECRET;
-    const sortKey = decodeCursor(secret, cursor, sortKeySchema);
+    const lastKey = decodeCursor(secret, cursor, sortKeySchema);
     const conditions: Expression<SqlBool>[] = [];
     if (playerId) conditions.push(sql`home_runs.player_id = ${playerId}`);
-    if (sortKey) conditions.push(sql`(home_runs.submitted_at, home_runs.id) < (${sql.join(sortKey)})`);
+    if (lastKey) conditions.push(sql`(home_runs.submitted_at, home_runs.id) < (${sql.join(lastKey)})`);
     return createPage(secret, await querySubmissions(context, accountId, conditions), ({ submittedAt, id }) => [submittedAt, id]);
 }

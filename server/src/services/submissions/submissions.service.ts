@@ -1,27 +1,16 @@
 /** An account's writes to its own home runs. */
 import type { AppContext } from '../../context.ts';
 import type { Database, DatabaseTransaction } from '../../database/database.ts';
-import type { HomeRunStatus } from '../../domain/index.ts';
-import { ApiError } from '../../errors.ts';
 import type { HomeRunInput, NewHomeRun } from '../../schemas/submissions.schemas.ts';
 import { lockAccount } from '../locks.service.ts';
 import { setHomeRunMedia } from '../media/mediaAttachment.service.ts';
 import { consumeRateLimit, DAY_S, type RateLimit } from '../rateLimits.service.ts';
 import { deleteHomeRun } from '../status.service.ts';
 import { hasSameWitnessedValues, validateHomeRunInput } from './homeRunInput.service.ts';
-import { type HomeRunRow, lockOwnHomeRun, lockOwnHomeRunIfPresent } from './homeRunOwnership.service.ts';
+import { assertStatus, type HomeRunRow, lockOwnHomeRun, lockOwnHomeRunIfPresent } from './homeRunOwnership.service.ts';
 
 /** Submissions and edits together; enough for a coach who enters a whole tournament. */
 export const SUBMISSION_LIMIT: RateLimit = { name: 'submissions', points: 200, durationS: DAY_S };
-
-function assertStatus(homeRun: HomeRunRow, expectedStatus: HomeRunStatus): void {
-    if (homeRun.status !== expectedStatus) {
-        throw new ApiError(
-            'home_run_not_editable',
-            `Home run ${homeRun.id} has status ${homeRun.status}; expected ${expectedStatus}`
-        );
-    }
-}
 
 async function findHomeRunIdByKey(
     db: Database,
@@ -45,7 +34,7 @@ async function lockReplacedHomeRun(
     homeRunId: string | undefined
 ): Promise<HomeRunRow | undefined> {
     const homeRun = homeRunId === undefined ? undefined : await lockOwnHomeRunIfPresent(transaction, accountId, homeRunId);
-    if (homeRun) assertStatus(homeRun, 'rejected');
+    if (homeRun) assertStatus(homeRun, ['rejected']);
     return homeRun;
 }
 
@@ -91,7 +80,7 @@ export async function editHomeRun(context: AppContext, accountId: string, homeRu
     await consumeRateLimit(context, SUBMISSION_LIMIT, accountId);
     await context.db.transaction().execute(async (transaction) => {
         const previous = await lockOwnHomeRun(transaction, accountId, homeRunId);
-        assertStatus(previous, 'pending');
+        assertStatus(previous, ['pending']);
         const now = context.getTime();
         const columns = await validateHomeRunInput(transaction, input, { accountId, now, previous });
         await transaction

@@ -6,7 +6,7 @@ import { ApiError } from '../../errors.ts';
 import { hashToken } from '../../utils/hash.ts';
 import { enqueuePush } from '../accounts/notifications.service.ts';
 import { lockHomeRun } from '../locks.service.ts';
-import { isActiveStatus } from './homeRunOwnership.service.ts';
+import { ACTIVE_STATUSES } from './homeRunOwnership.service.ts';
 import { isLinkOpen } from './witnessLinks.service.ts';
 
 interface WitnessedHomeRun {
@@ -33,7 +33,7 @@ async function getOpenLink(db: Database, token: string, now: Date): Promise<Witn
     if (!row) throw new ApiError('not_found', 'No witness request has this token');
     if (row.isWitnessed && row.voidedAt === null)
         throw new ApiError('witness_link_used', 'A witness has already confirmed the home run');
-    const isHomeRunAvailable = isActiveStatus(row.status) && row.deletedAt === null && row.playerHiddenAt === null;
+    const isHomeRunAvailable = ACTIVE_STATUSES.includes(row.status) && row.deletedAt === null && row.playerHiddenAt === null;
     if (!isHomeRunAvailable || !isLinkOpen(row, now)) {
         throw new ApiError('witness_link_expired', 'The link has expired, or its home run was changed or withdrawn');
     }

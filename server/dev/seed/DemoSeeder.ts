@@ -51,7 +51,7 @@ export interface DemoHomeRun {
 }
 
 /** Inserts demo rows. Every status change goes through the status service, so that counts and cards are right. */
-export class DemoWorld {
+export class DemoSeeder {
     private readonly startTime: Date;
 
     constructor(

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { expect, test } from 'vitest';
 
-import { Semaphore } from '../../src/media/semaphore.ts';
+import { Semaphore } from '../src/utils/Semaphore.ts';
 
 test('no more tasks run at once than there are permits', async () => {
     const semaphore = new Semaphore(2);

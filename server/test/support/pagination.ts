@@ -1,13 +1,19 @@
-import type { LeaderboardEntry } from '../../src/schemas/leaderboards.schemas.ts';
 import type { TestServer } from './testServer.ts';
 
-/** Follows `nextCursor` to the end of a list, running `betweenPages` after each page but the last. */
-export async function fetchAllPages(server: TestServer, path: string, query: object = {}, betweenPages?: () => Promise<unknown>) {
-    const items: LeaderboardEntry[] = [];
+interface ListOptions {
+    caller?: { token: string };
+    query?: object;
+    /** Runs after each page but the last. */
+    betweenPages?: () => Promise<unknown>;
+}
+
+/** Follows `nextCursor` to the end of a list. */
+export async function listAllItems(server: TestServer, path: string, { caller, query, betweenPages }: ListOptions = {}) {
+    const items = [];
     let cursor: string | undefined;
     do {
         const { body } = await server
-            .request()
+            .request(caller)
             .get(path)
             .query({ ...query, cursor })
             .expect(200);

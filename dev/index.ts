@@ -6,6 +6,8 @@ import { registerApp } from '../src/root/registerApp';
 import { fakeAdapters } from './adapters';
 import { labelDropdownDialogs } from './labelDropdownDialogs';
 import { apiUrl } from './settings';
+import { simulateFontScale } from './simulateFontScale';
 
+simulateFontScale();
 registerApp(fakeAdapters, apiUrl);
 labelDropdownDialogs();

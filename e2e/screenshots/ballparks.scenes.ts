@@ -2,6 +2,7 @@ import type { LeaderboardPage } from '../../src/state/api/api.generated';
 import { createField, getRows } from '../support/browse';
 import { configureDevice } from '../support/device';
 import { expect } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
 import { scene } from './scene';
 
 scene('ballpark-search-no-match', async ({ page, capture }) => {
@@ -37,4 +38,16 @@ scene('ballpark-empty', async ({ page, api, openSignedIn }) => {
     const ballpark = await createField(api, session, 'Riverside Ballfields');
     await openSignedIn(session, `/ballparks/${ballpark.id}`);
     await expect(page.getByText('No home runs here yet')).toBeVisible();
+});
+
+scene('ballpark-error', async ({ page, api, capture }) => {
+    const path = `/ballparks/${(await api.findBallpark()).id}`;
+    await stallRequests(page, path);
+    await page.goto(path);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture('ballpark-loading');
+
+    await failRequests(page, path);
+    await page.reload();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });

@@ -23,6 +23,11 @@ scene('leaderboard-offline', async ({ page, capture }) => {
     await page.getByRole('button', { name: /^State:/ }).click();
     await capture('leaderboard-state-picker');
 
+    await failRequests(page, '/leaderboard');
+    await page.reload();
+    await expect(page.getByText("Couldn't refresh.")).toBeVisible();
+    await capture('leaderboard-refresh-failed');
+
     await disconnectApi(page);
     await page.reload();
     await page.getByRole('radio', { name: '9U' }).click();
@@ -136,4 +141,46 @@ scene('long-names-ballpark', async ({ page, api, capture }) => {
     await capture('long-names-profile');
     await page.goto(`/ballparks/${ballpark.id}`);
     await expect(getRows(page)).toBeVisible();
+});
+
+scene('home-run-viewer-report', async ({ page, api, openSignedIn }) => {
+    await openSignedIn(await api.createSession(), `/home-runs/${(await findLeader(api)).id}`);
+    await page
+        .getByRole('button', { name: /^Open photo/ })
+        .first()
+        .click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Report this photo' }).click();
+    await expect(page.getByRole('heading', { name: 'Report this photo' })).toBeVisible();
+});
+
+scene('profile-error', async ({ page, api, capture }) => {
+    const { id, playerId } = await findLeader(api);
+    await failRequests(page, `/homeruns/${id}`);
+    await page.goto(`/home-runs/${id}`);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await capture('home-run-error');
+
+    await stallRequests(page, `/players/${playerId}`);
+    await page.goto(`/players/${playerId}/cards`);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture('cards-loading');
+
+    await failRequests(page, `/players/${playerId}`);
+    await page.goto(`/players/${playerId}`);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+scene('cards-offline', async ({ page, context, api, capture }) => {
+    const { id, displayName } = await findLeader(api);
+    await page.goto(`/home-runs/${id}`);
+    await expect(page.getByRole('button', { name: displayName })).toBeVisible();
+    await context.setOffline(true);
+    await capture('home-run-offline');
+
+    await context.setOffline(false);
+    await page.getByRole('button', { name: displayName }).click();
+    await expect(page.getByRole('button', { name: 'See all cards' })).toBeVisible();
+    await context.setOffline(true);
+    await capture('profile-offline');
+    await page.getByRole('button', { name: 'See all cards' }).click();
 });

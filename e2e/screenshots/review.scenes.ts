@@ -84,5 +84,6 @@ scene('review-empty', async ({ page, api, openSignedIn, capture }) => {
 scene('review-offline', async ({ page, context, api, openSignedIn }) => {
     await openSignedIn(await api.createReviewerSession(), '/review');
     await expect(page.getByTestId('review-item')).toBeVisible();
+    await page.waitForLoadState('networkidle');
     await context.setOffline(true);
 });

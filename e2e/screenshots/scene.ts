@@ -4,6 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { BrowserContext, CDPSession, Page } from '@playwright/test';
 
 import { expect, type Fixtures, test } from '../support/fixtures';
+import { applyFontScale } from './fontScale';
 import { DEFAULT_VARIANT, SCREENSHOT_DIRECTORY, VARIANTS } from './variants';
 
 // Layout callbacks and fades take a few frames after a resize, and expose no event to wait for.
@@ -16,10 +17,16 @@ interface SceneContext extends Fixtures {
     capture: (name: string) => Promise<void>;
 }
 
-async function applyVariant(page: Page, devTools: CDPSession, { colorScheme, viewport, insets }: (typeof VARIANTS)[number]) {
+async function applyVariant(page: Page, devTools: CDPSession, variant: (typeof VARIANTS)[number]) {
+    const { colorScheme, viewport, insets, fontScale } = variant;
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
+    await applyFontScale(page, fontScale);
+    if (fontScale !== 1) {
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+        await applyFontScale(page, fontScale);
+    }
 }
 
 async function findSeriousViolations(page: Page) {
@@ -34,7 +41,7 @@ async function captureVariants(page: Page, devTools: CDPSession, name: string) {
         await applyVariant(page, devTools, variant);
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.${variant.name}.png`) });
-        if (variant.viewport === DEFAULT_VARIANT.viewport) {
+        if (variant.viewport === DEFAULT_VARIANT.viewport && variant.fontScale === 1) {
             expect.soft(await findSeriousViolations(page), `axe violations in ${name}.${variant.name}`).toEqual([]);
         }
     }

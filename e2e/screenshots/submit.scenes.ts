@@ -159,3 +159,32 @@ scene('submit-drafts', async (context) => {
     await openBallparkStep(page);
     await pressButton(page, 'Save and close');
 });
+
+scene('submit-draft-sending', async (context) => {
+    const { page, capture } = context;
+    const { ballpark } = await openSubmitTab(context, 'Sam');
+    await openReviewStep(page, ballpark);
+    await stallRequests(page, '/homeruns');
+    await pressButton(page, 'Submit for review');
+    await expect(page.getByText('On its way', { exact: true })).toBeVisible();
+    await capture('submitted-sending');
+
+    await pressButton(page, 'Close');
+});
+
+scene('submit-storage-full', async (context) => {
+    const { page, capture } = context;
+    const { session } = await openSubmitTab(context, 'Sam');
+    await page.evaluate((accountId) => localStorage.setItem(`draft:${accountId}:unreadable`, '{}'), session.account.id);
+    await page.reload();
+    await expect(page.getByText("1 draft can't be opened.")).toBeVisible();
+    await capture('submit-draft-unreadable');
+
+    await page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+            throw new DOMException('The storage quota is exceeded', 'QuotaExceededError');
+        };
+    });
+    await pressButton(page, 'Measure a home run');
+    await expect(page.getByText("Drafts aren't being saved.").filter({ visible: true })).toBeVisible();
+});

@@ -1,7 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import { randomInt } from 'node:crypto';
+import path from 'node:path';
 
-const PHOTO_SOURCE = 'color=0x829AB1:size=960x720,drawbox=y=400:color=0x468849:thickness=fill';
+import { drawPictures } from '../../server/dev/seed/pictures';
+import { ROOT_DIRECTORY } from './environment';
+
+// Runs in the server's directory, which has sharp.
+const SVG_TO_JPEG_SCRIPT = "process.stdin.pipe(require('sharp')().resize(960).jpeg()).pipe(process.stdout)";
+const PICTURES = drawPictures();
+let photoCount = 0;
 
 /** A valid US number that no other test uses. The fake gateway sends nothing to it. */
 export function createPhone(): string {
@@ -13,8 +20,12 @@ export function createUniqueName(prefix = 'Sam'): string {
     return prefix + Array.from({ length: 5 }, () => String.fromCharCode(randomInt(97, 123))).join('');
 }
 
-/** A JPEG in the shape that both `setFiles` and a multipart request accept. */
+/** The demo data's next illustration, as a JPEG in the shape that both `setFiles` and a multipart request accept. */
 export function createPhotoFile(): { name: string; mimeType: string; buffer: Buffer } {
-    const buffer = execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', PHOTO_SOURCE, '-frames:v', '1', '-f', 'mjpeg', '-']);
+    const input = PICTURES[photoCount++ % PICTURES.length];
+    const buffer = execFileSync(process.execPath, ['--eval', SVG_TO_JPEG_SCRIPT], {
+        cwd: path.join(ROOT_DIRECTORY, 'server'),
+        input,
+    });
     return { name: 'swing.jpg', mimeType: 'image/jpeg', buffer };
 }

@@ -24,17 +24,18 @@ export function RootLayout(): ReactElement {
 
     return (
         <ThemeProvider value={navigationTheme}>
-            {/* On iOS 26 a swipe anywhere goes back by default, which a pin drag or a map pan would trigger. */}
-            <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-                <Stack.Screen name="(tabs)" />
-                <Stack.Protected guard={isSignedIn}>
-                    <Stack.Screen name="players/new" />
-                    <Stack.Screen name="players/[id]/edit" />
-                    <Stack.Screen name="blocked-players" />
-                    <Stack.Screen name="delete-account" />
-                </Stack.Protected>
-            </Stack>
-            <CardRevealHost />
+            <CardRevealHost>
+                {/* On iOS 26 a swipe anywhere goes back by default, which a pin drag or a map pan would trigger. */}
+                <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+                    <Stack.Screen name="(tabs)" />
+                    <Stack.Protected guard={isSignedIn}>
+                        <Stack.Screen name="players/new" />
+                        <Stack.Screen name="players/[id]/edit" />
+                        <Stack.Screen name="blocked-players" />
+                        <Stack.Screen name="delete-account" />
+                    </Stack.Protected>
+                </Stack>
+            </CardRevealHost>
         </ThemeProvider>
     );
 }

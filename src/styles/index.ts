@@ -5,3 +5,4 @@ export * from './illustrations';
 export * from './layout';
 export * from './theme';
 export * from './typography';
+export * from './useIsTextLarge';

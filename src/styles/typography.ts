@@ -26,3 +26,6 @@ export type TextVariant = keyof typeof typography;
 
 /** Cap on the system font scale for text that is already large or sits in a bar of fixed size. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** Cap for buttons, pills and pinned strips, whose wrapped labels would crowd out the content. */
+export const CONTROL_FONT_SCALE = 1.5;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { createThemedStyles, spacing } from '../../styles';
+import { createThemedStyles, spacing, useIsTextLarge } from '../../styles';
 import { ActionBar, BackHeader, Icon, Screen, Text } from '../common';
 
-// Below this window height, the large introduction would push the input behind the keyboard.
+// Below this window height, or with large text, the large introduction would push the input behind the keyboard.
 const MIN_HEIGHT_FOR_INTRODUCTION = 700;
 
 interface SignInStepProps {
@@ -18,7 +18,7 @@ interface SignInStepProps {
 export function SignInStep({ title, message, onBack, actions, children }: SignInStepProps): ReactElement {
     const styles = useStyles();
     const { height } = useWindowDimensions();
-    const isCompact = height < MIN_HEIGHT_FOR_INTRODUCTION;
+    const isCompact = useIsTextLarge() || height < MIN_HEIGHT_FOR_INTRODUCTION;
     const wordmark = (
         <View aria-hidden style={styles.wordmark}>
             <Icon name="baseball" size={22} color="accent" />

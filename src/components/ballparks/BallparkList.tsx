@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import { STATE_NAMES } from '../../domain';
 import type { Ballpark, BallparkSummary } from '../../state/api';
+import { COMPACT_FONT_SCALE } from '../../styles';
 import { formatMiles } from '../../utils/format';
 import { Card, Divider, ListRow, Text } from '../common';
 
@@ -30,7 +31,7 @@ export function BallparkList({ ballparks, onSelect }: BallparkListProps): ReactE
                             label={`${ballpark.name}, ${formatLocality(ballpark)}${miles ? `, ${miles} away` : ''}`}
                             trailing={
                                 miles && (
-                                    <Text variant="label" color="textMuted">
+                                    <Text variant="label" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                                         {miles}
                                     </Text>
                                 )

@@ -42,7 +42,7 @@ export function BallparkSearch({ onSelect, header, footer }: BallparkSearchProps
 
     function renderResults(): ReactNode {
         if (!hasCriteria) {
-            const message = 'Search by name, city or state, such as "Memorial Park Houston".';
+            const message = 'Search by name, city or state, such as “Memorial Park Houston.”';
             return (
                 !header && (
                     <EmptyState

@@ -12,5 +12,12 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, backgroundColor: colors.background },
+    bar: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.md,
+        backgroundColor: colors.surface,
+        borderTopWidth: 1,
+        borderTopColor: colors.outline,
+    },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radius, spacing, type Tone, useAppTheme } from '../../styles';
+import { CONTROL_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing, type Tone, useAppTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,19 +27,19 @@ interface BannerProps {
 
 export function Banner({ tone = 'neutral', icon, title, message, action, fullWidth, style }: BannerProps): ReactElement {
     const { background, foreground } = useAppTheme().tones[tone];
-    const textStyle = { color: foreground };
+    const textProps = { style: { color: foreground }, ...(fullWidth && { maxFontSizeMultiplier: CONTROL_FONT_SCALE }) };
 
     return (
         <View aria-live="polite" style={[styles.banner, fullWidth && styles.fullWidth, { backgroundColor: background }, style]}>
             <Icon name={icon ?? TONE_ICONS[tone]} size={20} tint={foreground} />
             <View style={styles.content}>
-                <Text variant="bodySmall" style={textStyle}>
-                    {!!title && <Text variant="label" style={textStyle}>{`${title} `}</Text>}
+                <Text variant="bodySmall" {...textProps}>
+                    {!!title && <Text variant="label" {...textProps}>{`${title} `}</Text>}
                     {message}
                 </Text>
                 {action && (
                     <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
-                        <Text variant="label" style={[styles.actionLabel, textStyle]}>
+                        <Text variant="label" {...textProps} style={[styles.actionLabel, textProps.style]}>
                             {action.label}
                         </Text>
                     </Touchable>
@@ -53,6 +53,12 @@ const styles = StyleSheet.create({
     banner: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
     fullWidth: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: 0 },
     content: { flex: 1, alignItems: 'flex-start' },
-    action: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center', marginBottom: -spacing.sm },
+    action: {
+        minHeight: MIN_TOUCH_TARGET,
+        minWidth: MIN_TOUCH_TARGET,
+        justifyContent: 'center',
+        paddingVertical: spacing.sm,
+        marginBottom: -spacing.sm,
+    },
     actionLabel: { textDecorationLine: 'underline' },
 });

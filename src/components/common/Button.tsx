@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { type ColorName, createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useAppTheme } from '../../styles';
+import {
+    type ColorName,
+    CONTROL_FONT_SCALE,
+    createThemedStyles,
+    MIN_TOUCH_TARGET,
+    radius,
+    spacing,
+    useAppTheme,
+    useIsTextLarge,
+} from '../../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,6 +42,7 @@ export function Button(props: ButtonProps): ReactElement {
     const { label, onPress, variant = 'primary', icon, busy = false, disabled = false, accessibilityLabel, style } = props;
     const { colors } = useAppTheme();
     const styles = useStyles();
+    const isTextLarge = useIsTextLarge();
     const color = disabled ? 'textMuted' : CONTENT_COLORS[variant];
 
     return (
@@ -44,8 +54,14 @@ export function Button(props: ButtonProps): ReactElement {
             style={[styles.button, styles[variant], disabled && variant !== 'text' && styles.disabled, style]}
         >
             {busy && <ActivityIndicator color={colors[color]} aria-hidden />}
-            {!busy && icon && <Icon name={icon} size={20} color={color} />}
-            <Text variant={variant === 'text' ? 'label' : 'bodyStrong'} color={color} align="center" style={styles.label}>
+            {!busy && !isTextLarge && icon && <Icon name={icon} size={20} color={color} />}
+            <Text
+                variant={variant === 'text' ? 'label' : 'bodyStrong'}
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+                style={styles.label}
+            >
                 {label}
             </Text>
         </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, spacing } from '../../styles';
+import { createThemedStyles, radius, spacing, useIsTextLarge } from '../../styles';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,6 +20,7 @@ interface ChoiceCardsProps<Value> extends FieldProps {
 export function ChoiceCards<Value extends string | boolean>(props: ChoiceCardsProps<Value>): ReactElement {
     const { label, hideLabel, options, value, onChange, horizontal = false, ...fieldProps } = props;
     const styles = useStyles();
+    const isTextLarge = useIsTextLarge();
 
     return (
         <Field label={hideLabel ? undefined : label} {...fieldProps}>
@@ -36,7 +37,12 @@ export function ChoiceCards<Value extends string | boolean>(props: ChoiceCardsPr
                             onPress={() => onChange(option.value)}
                             style={[styles.card, horizontal && styles.horizontalCard, isSelected && styles.selected]}
                         >
-                            {option.icon ? <Icon name={option.icon} color={isSelected ? 'text' : 'textMuted'} /> : option.leading}
+                            {!isTextLarge &&
+                                (option.icon ? (
+                                    <Icon name={option.icon} color={isSelected ? 'text' : 'textMuted'} />
+                                ) : (
+                                    option.leading
+                                ))}
                             <View style={styles.text}>
                                 <Text variant={horizontal ? 'label' : 'bodyStrong'}>{option.label}</Text>
                                 {!!option.description && (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '../../styles';
@@ -18,7 +18,7 @@ export interface EmptyStateProps {
     secondaryAction?: ButtonProps;
 }
 
-/** Fills and centers in its parent, and scrolls when it does not fit. */
+/** Fills and centers in its parent, and scrolls when it does not fit. The artwork gives way to keep the action on screen. */
 export function EmptyState({
     artwork,
     icon,
@@ -29,28 +29,45 @@ export function EmptyState({
     secondaryAction,
 }: EmptyStateProps): ReactElement {
     const styles = useStyles();
+    const [viewportHeight, setViewportHeight] = useState(Infinity);
+    const [artworkHeight, setArtworkHeight] = useState(0);
+    const [textHeight, setTextHeight] = useState(0);
+    const hasRoomForArtwork = !action || artworkHeight + textHeight + spacing.lg <= viewportHeight;
 
     return (
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.container}>
-            <View aria-hidden style={styles.artwork}>
-                {artwork}
-                {!artwork && icon && (
-                    <View style={styles.disc}>
-                        <Icon name={icon} size={44} color="accent" />
-                    </View>
-                )}
-            </View>
-            <Text role="heading" variant="heading" align="center" uppercase={!preserveCase}>
-                {title}
-            </Text>
-            {!!message && (
-                <Text color="textMuted" align="center" style={styles.message}>
-                    {message}
-                </Text>
+        <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            contentContainerStyle={styles.container}
+        >
+            {hasRoomForArtwork && (
+                <View
+                    aria-hidden
+                    onLayout={({ nativeEvent }) => setArtworkHeight(nativeEvent.layout.height)}
+                    style={styles.artwork}
+                >
+                    {artwork}
+                    {!artwork && icon && (
+                        <View style={styles.disc}>
+                            <Icon name={icon} size={44} color="accent" />
+                        </View>
+                    )}
+                </View>
             )}
-            <View style={styles.actions}>
-                {action && <Button {...action} />}
-                {secondaryAction && <Button variant="text" {...secondaryAction} />}
+            <View onLayout={({ nativeEvent }) => setTextHeight(nativeEvent.layout.height)} style={styles.text}>
+                <Text role="heading" variant="heading" align="center" uppercase={!preserveCase}>
+                    {title}
+                </Text>
+                {!!message && (
+                    <Text color="textMuted" align="center" style={styles.message}>
+                        {message}
+                    </Text>
+                )}
+                <View style={styles.actions}>
+                    {action && <Button {...action} />}
+                    {secondaryAction && <Button variant="text" {...secondaryAction} />}
+                </View>
             </View>
         </ScrollView>
     );
@@ -61,12 +78,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        gap: spacing.sm,
-        paddingHorizontal: spacing.xl,
-        paddingVertical: spacing.lg,
+        padding: spacing.lg,
     },
-    artwork: { marginBottom: spacing.md },
+    artwork: { paddingBottom: spacing.lg },
+    text: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm },
     disc: { padding: spacing.xl, borderRadius: radius.pill, backgroundColor: colors.avatar },
-    message: { maxWidth: 340 },
-    actions: { width: '100%', maxWidth: 340, gap: spacing.xs, marginTop: spacing.md },
+    message: { maxWidth: 320 },
+    actions: { width: '100%', maxWidth: 320, gap: spacing.xs, marginTop: spacing.md },
 }));

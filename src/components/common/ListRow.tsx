@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles';
+import { spacing, useIsTextLarge } from '../../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,9 +20,10 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, icon, leading, trailing, destructive, label, onPress }: ListRowProps): ReactElement {
+    const isTextLarge = useIsTextLarge();
     const content = (
         <>
-            {icon ? <Icon name={icon} color={destructive ? 'danger' : 'textMuted'} /> : leading}
+            {!isTextLarge && (icon ? <Icon name={icon} color={destructive ? 'danger' : 'textMuted'} /> : leading)}
             <View style={styles.text}>
                 <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'}>
                     {title}

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +8,9 @@ import { spacing, useAppTheme } from '../../styles';
 import { getErrorText } from '../../utils/errorText';
 import { Banner } from './Banner';
 import { QueryPlaceholder, type QueryStatus } from './QueryView';
+import { useScrollRestoration } from './useScrollRestoration';
+
+const RECYCLE_POOL_SIZE = 20;
 
 interface PagedQuery extends QueryStatus {
     hasNextPage?: boolean;
@@ -15,7 +19,10 @@ interface PagedQuery extends QueryStatus {
     fetchNextPage?: () => unknown;
 }
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'ListEmptyComponent' | 'ListFooterComponent'> {
+interface PagedListProps<Item> extends Omit<
+    FlashListProps<Item>,
+    'data' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onContentSizeChange'
+> {
     /** The result of an infinite query, or of a plain query for a list with one page. */
     query: PagedQuery;
     /** `undefined` until the first page arrives. */
@@ -23,15 +30,18 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'List
     skeleton: ReactNode;
     empty?: ReactElement;
     footer?: ReactNode;
-    ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list with its loading, empty, error, pull-to-refresh and next-page states. The content has the screen padding. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-    const { query, items, skeleton, empty, footer, contentContainerStyle, ...listProps } = props;
+    const { query, items, skeleton, empty, footer, contentContainerStyle, onScroll, ...listProps } = props;
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const [isRefreshing, setIsRefreshing] = useState(false);
+    const isFocused = useIsFocused();
+    const listRef = useRef<FlashListRef<Item>>(null);
+    const { recordOffset, restoreOffset } = useScrollRestoration(listRef);
+    useScrollToTop(listRef);
 
     async function refreshList(): Promise<void> {
         setIsRefreshing(true);
@@ -39,9 +49,9 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         setIsRefreshing(false);
     }
 
-    // FlashList can report the end more than once for the same page.
+    // FlashList can report the end more than once for the same page, and a hidden list is always at its end.
     function loadNextPage(): void {
-        if (query.hasNextPage && !query.isFetching) {
+        if (isFocused && query.hasNextPage && !query.isFetching) {
             query.fetchNextPage?.();
         }
     }
@@ -53,7 +63,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
     const listFooter = (
         <>
             {query.isFetchingNextPage && (
-                <ActivityIndicator aria-label="Loading more" color={colors.textMuted} style={styles.status} />
+                <ActivityIndicator accessible accessibilityLabel="Loading more" color={colors.textMuted} style={styles.status} />
             )}
             {query.isFetchNextPageError && !query.isFetching && (
                 <Banner
@@ -69,7 +79,14 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
 
     return (
         <FlashList
+            ref={listRef}
             data={items}
+            maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
+            onContentSizeChange={restoreOffset}
+            onScroll={(event) => {
+                recordOffset(event.nativeEvent);
+                onScroll?.(event);
+            }}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={loadNextPage}

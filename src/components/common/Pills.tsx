@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, type Tone, useAppTheme } from '../../styles';
+import { CONTROL_FONT_SCALE, radius, spacing, type Tone, useAppTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -14,7 +14,7 @@ function Pill({ label, icon, background, foreground }: LabelProps & { background
     return (
         <View style={[styles.pill, { backgroundColor: background }]}>
             {icon && <Icon name={icon} size={14} tint={foreground} />}
-            <Text variant="captionStrong" style={[styles.label, { color: foreground }]}>
+            <Text variant="captionStrong" maxFontSizeMultiplier={CONTROL_FONT_SCALE} style={[styles.label, { color: foreground }]}>
                 {label}
             </Text>
         </View>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { HomeRunSummary } from '../../state/api';
-import { COMPACT_FONT_SCALE, createThemedStyles, fontFamilies, medalColors, radius, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, fontFamilies, medalColors, radius, spacing, useIsTextLarge } from '../../styles';
 import { formatDate, formatNumber, GAME_TYPE_LABELS } from '../../utils/format';
 import { Distance, Text, Touchable, VerifiedBadge } from '../common';
 import { describeHomeRun } from './homeRunText';
@@ -29,11 +29,17 @@ function RankBadge({ rank }: { rank: number }): ReactElement {
 /** A long `text` is truncated so that `state` stays visible. Large system text wraps instead. */
 function Subtitle({ text, state }: { text: string; state?: string }): ReactElement {
     const styles = useStyles();
-    const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
 
+    if (useIsTextLarge()) {
+        return (
+            <Text variant="caption" color="textMuted">
+                {state ? `${text} · ${state}` : text}
+            </Text>
+        );
+    }
     return (
-        <View style={[styles.line, isTextLarge && styles.wrap]}>
-            <Text variant="caption" color="textMuted" numberOfLines={isTextLarge ? undefined : 1} style={styles.shrink}>
+        <View style={styles.line}>
+            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.shrink}>
                 {text}
             </Text>
             {!!state && <Text variant="caption" color="textMuted" style={styles.state}>{`\u00A0· ${state}`}</Text>}
@@ -60,7 +66,7 @@ export const HomeRunRow = memo(function HomeRunRow({ homeRun, list, rank, isFirs
         <Touchable
             testID="home-run-row"
             label={describeHomeRun(homeRun, rank)}
-            onPress={() => router.push(`/home-runs/${id}`)}
+            onPress={() => router.navigate(`/home-runs/${id}`)}
             style={[styles.row, rank === undefined && styles.unrankedRow, isFirst && styles.firstRow, isLast && styles.lastRow]}
         >
             {rank !== undefined && <RankBadge rank={rank} />}
@@ -109,7 +115,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     line: { flexDirection: 'row', alignItems: 'center' },
     title: { gap: spacing.xs },
     shrink: { flexShrink: 1 },
-    wrap: { flexWrap: 'wrap' },
     state: { flexShrink: 0 },
     result: { alignItems: 'flex-end', marginTop: -spacing.xs },
     date: { marginTop: -spacing.xs, fontSize: 12 },

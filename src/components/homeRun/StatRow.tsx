@@ -6,6 +6,7 @@ import { Text } from '../common';
 
 export interface Stat {
     value: string;
+    unit?: string;
     label: string;
     isHighlighted?: boolean;
 }
@@ -14,8 +15,14 @@ export interface Stat {
 export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
     return (
         <View style={styles.row}>
-            {stats.map(({ value, label, isHighlighted }) => (
-                <View key={label} accessible role="group" aria-label={`${value}, ${label}`} style={styles.stat}>
+            {stats.map(({ value, unit, label, isHighlighted }) => (
+                <View
+                    key={label}
+                    accessible
+                    role="group"
+                    aria-label={`${value}${unit ? ` ${unit}` : ''}, ${label}`}
+                    style={styles.stat}
+                >
                     <Text
                         variant="stat"
                         color={isHighlighted ? 'accent' : 'onHeader'}
@@ -25,6 +32,13 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
                         style={styles.value}
                     >
                         {value}
+                        {!!unit && (
+                            <Text
+                                variant="overline"
+                                color={isHighlighted ? 'accent' : 'onHeader'}
+                                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                            >{`\u2009${unit}`}</Text>
+                        )}
                     </Text>
                     <Text variant="caption" color="onHeaderMuted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                         {label}

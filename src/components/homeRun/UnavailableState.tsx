@@ -17,7 +17,7 @@ export function UnavailableState({ noun }: { noun: string }): ReactElement {
             artwork={<EmptyArtwork name="foulBall" />}
             title={`This ${noun} isn't available`}
             message="It may be waiting for review, or it may have been removed."
-            action={{ label: 'See the leaderboards', onPress: () => router.dismissTo('/') }}
+            action={{ label: 'Go to Leaderboards', onPress: () => router.dismissTo('/') }}
         />
     );
 }

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { STATE_NAMES, type StateCode } from '../../domain';
 import type { LeaderboardEntry } from '../../state/api';
-import { createThemedStyles, radius, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import { formatDate } from '../../utils/format';
-import { DistanceDiagram } from '../artwork/DistanceDiagram';
+import { DistanceHero } from '../artwork/DistanceHero';
 import { Distance, Icon, Text, Touchable, VerifiedBadge } from '../common';
 import { describeHomeRun } from '../homeRun/homeRunText';
 
@@ -19,17 +19,16 @@ interface LeaderCardProps {
 }
 
 export function LeaderCard({ entry, state }: LeaderCardProps): ReactElement {
-    const styles = useStyles();
     const { id, ballpark, date, displayName, distanceFt, rank, verified } = entry;
 
     return (
         <Touchable
             testID="home-run-row"
             label={describeHomeRun(entry, rank)}
-            onPress={() => router.push(`/home-runs/${id}`)}
+            onPress={() => router.navigate(`/home-runs/${id}`)}
             style={styles.card}
         >
-            <View style={styles.text}>
+            <DistanceHero compact distanceFt={distanceFt}>
                 <View style={styles.line}>
                     <Icon name="crown" size={16} color="accent" />
                     <Text variant="overline" color="accent" uppercase style={styles.shrink}>
@@ -48,26 +47,13 @@ export function LeaderCard({ entry, state }: LeaderCardProps): ReactElement {
                     color="onHeaderMuted"
                     numberOfLines={3}
                 >{`${ballpark.name} · ${ballpark.state} · ${formatDate(date).replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
-            </View>
-            <View style={styles.diagram}>
-                <DistanceDiagram distanceFt={distanceFt} style={StyleSheet.absoluteFill} />
-            </View>
+            </DistanceHero>
         </Touchable>
     );
 }
 
-const useStyles = createThemedStyles(({ colors, dark }) => ({
-    card: {
-        flexDirection: 'row',
-        marginBottom: spacing.md,
-        overflow: 'hidden',
-        backgroundColor: colors.headerPanel,
-        borderWidth: 1,
-        borderColor: dark ? colors.outline : colors.headerPanel,
-        borderRadius: radius.lg,
-    },
-    text: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
-    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+const styles = StyleSheet.create({
+    card: { marginBottom: spacing.md },
+    line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     shrink: { flexShrink: 1 },
-    diagram: { width: '31%' },
-}));
+});

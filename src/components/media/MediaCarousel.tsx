@@ -6,20 +6,19 @@ import type { MediaItem } from '../../state/api';
 import { createThemedStyles, radius, spacing } from '../../styles';
 import { describeMedia } from './mediaText';
 import { MediaThumbnail } from './MediaThumbnail';
-import { MediaViewer } from './MediaViewer';
 
 interface MediaCarouselProps {
     items: readonly MediaItem[];
+    onOpen: (index: number) => void;
     /** A control for the visible item, drawn in the top right corner. */
-    renderAction?: (item: MediaItem) => ReactNode;
+    renderAction: (item: MediaItem) => ReactNode;
 }
 
-/** Swipeable previews. A tap opens the full-screen viewer, which plays video. */
-export function MediaCarousel({ items, renderAction }: MediaCarouselProps): ReactElement | null {
+/** Swipeable previews. A video shows its poster. */
+export function MediaCarousel({ items, onOpen, renderAction }: MediaCarouselProps): ReactElement | null {
     const { Pager } = useAdapters();
     const styles = useStyles();
     const [selectedIndex, setSelectedIndex] = useState(0);
-    const [viewerIndex, setViewerIndex] = useState<number | null>(null);
     // A refetch can remove the selected item.
     const pageIndex = Math.min(selectedIndex, items.length - 1);
     const visibleItem = items[pageIndex];
@@ -35,13 +34,13 @@ export function MediaCarousel({ items, renderAction }: MediaCarouselProps): Reac
                         <MediaThumbnail
                             media={item}
                             label={`${item.kind === 'video' ? 'Play' : 'Open'} ${describeMedia(item, index, items.length)}`}
-                            onPress={() => setViewerIndex(index)}
+                            onPress={() => onOpen(index)}
                             style={styles.page}
                         />
                     </View>
                 ))}
             </Pager>
-            {renderAction && <View style={styles.action}>{renderAction(visibleItem)}</View>}
+            <View style={styles.action}>{renderAction(visibleItem)}</View>
             {items.length > 1 && (
                 <View aria-hidden style={styles.dots}>
                     {items.map(({ id }, index) => (
@@ -49,7 +48,6 @@ export function MediaCarousel({ items, renderAction }: MediaCarouselProps): Reac
                     ))}
                 </View>
             )}
-            {viewerIndex !== null && <MediaViewer items={items} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />}
         </View>
     );
 }

@@ -5,14 +5,14 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { useAdapters } from '../../adapters';
 import type { MediaItem } from '../../state/api';
-import { createThemedStyles, spacing } from '../../styles';
+import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../styles';
 import { Button, IconButton, Text } from '../common';
 import { MediaImage } from './MediaImage';
 import { describeMedia } from './mediaText';
 import { PinchZoomView } from './PinchZoomView';
 import { useMediaSource } from './useMediaSource';
 
-type ViewerItem = Pick<MediaItem, 'id' | 'kind'>;
+export type ViewerItem = Pick<MediaItem, 'id' | 'kind'>;
 
 function VideoPage({ mediaId, label }: { mediaId: string; label: string }): ReactElement {
     const { VideoPlayer } = useAdapters();
@@ -37,14 +37,19 @@ interface MediaViewerProps<Item extends ViewerItem> {
     items: readonly Item[];
     initialIndex: number;
     onClose: () => void;
+    /** A control for the visible item, at the end of the toolbar. */
+    renderAction?: (item: Item) => ReactNode;
     /** Rendered below the visible item. */
     renderFooter?: (item: Item) => ReactNode;
+    /** Modals that open over the viewer. iOS presents a second modal only from inside the first. */
+    children?: ReactNode;
 }
 
 function ViewerContent<Item extends ViewerItem>({
     items,
     initialIndex,
     onClose,
+    renderAction,
     renderFooter,
 }: MediaViewerProps<Item>): ReactElement {
     const { Pager } = useAdapters();
@@ -94,6 +99,7 @@ function ViewerContent<Item extends ViewerItem>({
                         />
                     </View>
                 )}
+                <View style={styles.action}>{visibleItem && renderAction?.(visibleItem)}</View>
             </View>
             <Pager pageIndex={pageIndex} onPageChange={setPageIndex} style={styles.page}>
                 {items.map(renderPage)}
@@ -119,6 +125,7 @@ export function MediaViewer<Item extends ViewerItem>(props: MediaViewerProps<Ite
                     <ViewerContent {...props} />
                 </GestureHandlerRootView>
             </SafeAreaProvider>
+            {props.children}
         </Modal>
     );
 }
@@ -126,6 +133,7 @@ export function MediaViewer<Item extends ViewerItem>(props: MediaViewerProps<Ite
 const useStyles = createThemedStyles(({ colors }) => ({
     viewer: { flex: 1, backgroundColor: colors.mediaBackground },
     toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.sm },
+    action: { width: MIN_TOUCH_TARGET },
     stepper: { flexDirection: 'row', alignItems: 'center' },
     page: { flex: 1, overflow: 'hidden' },
     footer: { padding: spacing.lg },

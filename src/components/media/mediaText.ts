@@ -1,9 +1,9 @@
 import type { MediaItem } from '../../state/api';
+import { formatCountdown } from '../../utils/format';
 
 /** "0:42" */
 export function formatDuration(durationS: number): string {
-    const wholeSeconds = Math.round(durationS);
-    return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+    return formatCountdown(Math.round(durationS));
 }
 
 /** "photo 2 of 4", or "video" for the only item. */

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { type Division, DIVISIONS } from '../../domain';
-import { createThemedStyles, radius, spacing } from '../../styles';
+import { createThemedStyles, radius, spacing, useIsTextLarge } from '../../styles';
 import { ChoiceCards, Field, Icon, Sheet, Text, Touchable } from '../common';
 
 const BY_AGE = 'byAge';
@@ -26,6 +26,7 @@ export function DivisionField(props: DivisionFieldProps): ReactElement {
     const { computedDivision, override, onChange } = props;
     const styles = useStyles();
     const [isSheetVisible, setIsSheetVisible] = useState(false);
+    const isTextLarge = useIsTextLarge();
     const division = override ?? computedDivision;
     const explanation = getExplanation(props);
     const options = [
@@ -49,7 +50,11 @@ export function DivisionField(props: DivisionFieldProps): ReactElement {
 
     return (
         <Field label="Division">
-            <Touchable label={`Division: ${division ?? 'not set'}. ${explanation}`} onPress={openSheet} style={styles.panel}>
+            <Touchable
+                label={`Division: ${division ?? 'not set'}. ${explanation}`}
+                onPress={openSheet}
+                style={[styles.panel, isTextLarge && styles.stackedPanel]}
+            >
                 {division ? (
                     <Text variant="display" color="accent" style={styles.division}>
                         {division}
@@ -85,6 +90,7 @@ const useStyles = createThemedStyles(({ colors, dark }) => ({
         backgroundColor: dark ? colors.headerControl : colors.header,
         borderRadius: radius.md,
     },
+    stackedPanel: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
     division: { paddingRight: 2 },
-    explanation: { flex: 1 },
+    explanation: { flexGrow: 1, flexShrink: 1 },
 }));

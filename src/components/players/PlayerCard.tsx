@@ -1,62 +1,31 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { STATE_NAMES } from '../../domain';
 import type { OwnPlayer } from '../../state/api';
-import { COMPACT_FONT_SCALE, createThemedStyles, radius, spacing } from '../../styles';
+import { createThemedStyles, radius, spacing, useIsTextLarge } from '../../styles';
 import { formatNumber } from '../../utils/format';
-import {
-    Avatar,
-    Banner,
-    Card,
-    Distance,
-    Divider,
-    Icon,
-    IconButton,
-    ListRow,
-    Skeleton,
-    StatusPill,
-    Text,
-    Touchable,
-} from '../common';
-
-function Statistic({ label, children }: { label: string; children: ReactNode }): ReactElement {
-    const styles = useStyles();
-    return (
-        <View style={styles.statistic}>
-            {children}
-            <Text variant="caption" color="onHeaderMuted" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {label}
-            </Text>
-        </View>
-    );
-}
+import { Avatar, Banner, Card, Divider, Icon, IconButton, ListRow, Skeleton, StatusPill, Text, Touchable } from '../common';
+import { StatRow } from '../homeRun/StatRow';
 
 function Scoreboard({ player, longestFt }: { player: OwnPlayer; longestFt: number }): ReactElement {
     const styles = useStyles();
     const counts = [
-        { label: player.homeRunCount === 1 ? 'Home run' : 'Home runs', count: player.homeRunCount },
-        { label: player.cardCount === 1 ? 'Card' : 'Cards', count: player.cardCount },
+        { label: player.homeRunCount === 1 ? 'Home run' : 'Home runs', value: formatNumber(player.homeRunCount) },
+        { label: player.cardCount === 1 ? 'Card' : 'Cards', value: formatNumber(player.cardCount) },
     ];
-    const summary = counts.map(({ label, count }) => `${count} ${label.toLowerCase()}`).join(', ');
+    const summary = counts.map(({ label, value }) => `${value} ${label.toLowerCase()}`).join(', ');
 
     return (
         <Touchable
             label={`${player.firstName}'s profile: longest ${longestFt} feet, ${summary}`}
-            onPress={() => router.push(`/players/${player.id}`)}
+            onPress={() => router.navigate(`/players/${player.id}`)}
             style={styles.scoreboard}
         >
-            <Statistic label="Longest">
-                <Distance feet={longestFt} color="accent" size="sm" />
-            </Statistic>
-            {counts.map(({ label, count }) => (
-                <Statistic key={label} label={label}>
-                    <Text variant="stat" color="onHeader" style={styles.count}>
-                        {formatNumber(count)}
-                    </Text>
-                </Statistic>
-            ))}
+            <View aria-hidden style={styles.stats}>
+                <StatRow stats={[{ value: String(longestFt), unit: 'FT', label: 'Longest', isHighlighted: true }, ...counts]} />
+            </View>
             <Icon name="chevron-right" color="onHeaderMuted" />
         </Touchable>
     );
@@ -66,7 +35,7 @@ export function PlayerCard({ player }: { player: OwnPlayer }): ReactElement {
     const styles = useStyles();
     const { id, firstName, longestFt, pendingCount } = player;
     const pendingText = pendingCount > 0 ? `${pendingCount} in review` : undefined;
-    const hasRoomForPill = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
+    const hasRoomForPill = !useIsTextLarge();
     const hasProfile = player.homeRunCount > 0 && longestFt !== null && !player.isHidden;
 
     return (
@@ -77,7 +46,11 @@ export function PlayerCard({ player }: { player: OwnPlayer }): ReactElement {
                     <Text role="heading" variant="title">{`${firstName} ${player.lastName}`}</Text>
                     <Text variant="bodySmall" color="textMuted">{`${player.division} · ${STATE_NAMES[player.homeState]}`}</Text>
                 </View>
-                <IconButton icon="pencil-outline" label={`Edit ${firstName}`} onPress={() => router.push(`/players/${id}/edit`)} />
+                <IconButton
+                    icon="pencil-outline"
+                    label={`Edit ${firstName}`}
+                    onPress={() => router.navigate(`/players/${id}/edit`)}
+                />
             </View>
             {player.isHidden && (
                 <Banner
@@ -117,7 +90,7 @@ export function PlayerCard({ player }: { player: OwnPlayer }): ReactElement {
                 label={`${firstName}'s submissions${pendingText ? `, ${pendingText}` : ''}`}
                 subtitle={hasRoomForPill ? undefined : pendingText}
                 trailing={pendingText && hasRoomForPill ? <StatusPill tone="warning" label={pendingText} /> : undefined}
-                onPress={() => router.push({ pathname: '/submissions', params: { playerId: id } })}
+                onPress={() => router.navigate({ pathname: '/submissions', params: { playerId: id } })}
             />
         </Card>
     );
@@ -150,13 +123,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
         flexDirection: 'row',
         alignItems: 'center',
         marginHorizontal: spacing.lg,
-        padding: spacing.md,
-        paddingRight: spacing.xs,
+        paddingVertical: spacing.md,
+        paddingHorizontal: spacing.xs,
         backgroundColor: colors.header,
         borderRadius: radius.md,
     },
-    statistic: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
-    count: { lineHeight: 35 },
+    stats: { flex: 1 },
     skeleton: { gap: spacing.md },
     skeletonIdentity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Position } from '../../domain';
 import type { ReportCase } from '../../state/api';
+import { createThemedStyles } from '../../styles';
 import { BackHeader, Screen } from '../common';
 import { FieldMap } from '../map/FieldMap';
 
@@ -15,14 +16,15 @@ export function getPinPositions({ plateLat, plateLng, landLat, landLng }: Mapped
 
 /** A full-screen map on which a reviewer can zoom in on each pin. */
 export function MapModal({ homeRun, onClose }: { homeRun: MappedHomeRun; onClose: () => void }): ReactElement {
+    const styles = useStyles();
     const title = `${homeRun.displayName} · ${homeRun.distanceFt} ft`;
 
     return (
         <Modal aria-label={title} animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
             <SafeAreaProvider>
                 <Screen header={<BackHeader title={title} preserveCase backIcon="close" backLabel="Close" onBack={onClose} />}>
-                    <SafeAreaView edges={['bottom']} style={styles.fill}>
-                        <FieldMap {...getPinPositions(homeRun)} isInteractive style={styles.fill} />
+                    <SafeAreaView edges={['bottom']} style={styles.frame}>
+                        <FieldMap {...getPinPositions(homeRun)} isInteractive style={styles.map} />
                     </SafeAreaView>
                 </Screen>
             </SafeAreaProvider>
@@ -30,6 +32,7 @@ export function MapModal({ homeRun, onClose }: { homeRun: MappedHomeRun; onClose
     );
 }
 
-const styles = StyleSheet.create({
-    fill: { flex: 1 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+    frame: { flex: 1, backgroundColor: colors.header },
+    map: { flex: 1 },
+}));

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ReviewItem } from '../../state/api';
-import { spacing } from '../../styles';
+import { spacing, useIsTextLarge } from '../../styles';
 import { formatCount } from '../../utils/format';
 import { Card, Distance, StatusPill, Text } from '../common';
 import { formatWaitingTime } from './reviewText';
 
 export function QueueRow({ item, onPress }: { item: ReviewItem; onPress: () => void }): ReactElement {
     const { displayName, division, distanceFt, ballpark, flags } = item;
+    const isTextLarge = useIsTextLarge();
     const waitingTime = formatWaitingTime(item.submittedAt);
     const label = [displayName, `${distanceFt} feet`, division, ballpark.name, formatCount(flags.length, 'flag'), waitingTime].join(
         ', '
@@ -22,12 +23,10 @@ export function QueueRow({ item, onPress }: { item: ReviewItem; onPress: () => v
                 </Text>
                 <Text variant="caption" color="textMuted">{`${division} · ${waitingTime}`}</Text>
             </View>
-            {flags.length > 0 && (
-                <View>
-                    <StatusPill tone="warning" icon="alert-outline" label={String(flags.length)} />
-                </View>
-            )}
-            <Distance feet={distanceFt} size="sm" />
+            <View style={[styles.result, isTextLarge && styles.stackedResult]}>
+                {flags.length > 0 && <StatusPill tone="warning" icon="alert-outline" label={String(flags.length)} />}
+                <Distance feet={distanceFt} size="sm" />
+            </View>
         </Card>
     );
 }
@@ -35,4 +34,6 @@ export function QueueRow({ item, onPress }: { item: ReviewItem; onPress: () => v
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
     text: { flex: 1 },
+    result: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    stackedResult: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: spacing.xs },
 });

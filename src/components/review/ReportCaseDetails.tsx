@@ -13,8 +13,8 @@ import { formatWaitingTime } from './reviewText';
 const REASON_LABELS: Record<ReportReason, string> = {
     'wrong distance': 'Wrong distance',
     inappropriate: 'Inappropriate',
-    identity: 'Identity',
-    other: 'Other',
+    identity: 'Identity or privacy',
+    other: 'Something else',
 };
 
 function getTitle({ targetType, player, media }: ReportCase): string {
@@ -29,7 +29,7 @@ function getStatements({ reports, removalRequest }: ReportCase): { label: string
     if (removalRequest) {
         return [
             { label: 'What they wrote', texts: [removalRequest.description] },
-            { label: 'Link', texts: [removalRequest.link] },
+            { label: 'Link they gave', texts: [removalRequest.link] },
             { label: 'Reply before you close this', texts: [removalRequest.contact] },
         ].filter(({ texts }) => texts[0]);
     }

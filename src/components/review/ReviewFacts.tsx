@@ -52,18 +52,20 @@ export function ReviewFacts({ item }: { item: ReviewItem }): ReactElement {
 
     return (
         <>
-            <View style={styles.heading}>
-                <View style={styles.fill}>
-                    <Text role="heading" variant="bodyStrong" aria-live="polite">
-                        {`${item.displayName} · ${item.division} · ${GAME_TYPE_LABELS[item.gameType]}`}
-                    </Text>
-                    <Text variant="caption" color="textMuted">{`${ballpark.name}, ${ballpark.state}`}</Text>
-                    <Text
-                        variant="caption"
-                        color="textMuted"
-                    >{`${formatDate(item.date)} · ${formatWaitingTime(item.submittedAt)}`}</Text>
+            <View>
+                <View style={styles.heading}>
+                    <View style={styles.fill}>
+                        <Text role="heading" variant="bodyStrong" aria-live="polite">
+                            {item.displayName}
+                        </Text>
+                        <Text variant="label" color="textMuted">{`${item.division} · ${GAME_TYPE_LABELS[item.gameType]}`}</Text>
+                    </View>
+                    <Distance feet={item.distanceFt} />
                 </View>
-                <Distance feet={item.distanceFt} />
+                <Text
+                    variant="caption"
+                    color="textMuted"
+                >{`${ballpark.name}, ${ballpark.state} · ${formatDate(item.date)} · ${formatWaitingTime(item.submittedAt)}`}</Text>
             </View>
             {item.flags.length > 0 && <Flags item={item} />}
         </>

@@ -7,18 +7,24 @@ import { IconButton } from '../common';
 import { FieldMap } from '../map/FieldMap';
 import { getPinPositions, MapModal } from './MapModal';
 
-const WINDOW_HEIGHT_SHARE = 0.24;
+const WINDOW_HEIGHT_RATIO = 0.24;
+
+export function useReviewMapHeight(): number {
+    return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+}
 
 /** The next home run's map is mounted invisibly, so that its imagery has loaded when its turn comes. */
 export function ReviewMap({ homeRun, nextHomeRun }: { homeRun: ReviewItem; nextHomeRun: ReviewItem | undefined }): ReactElement {
-    const { height } = useWindowDimensions();
+    const height = useReviewMapHeight();
     const [isExpanded, setIsExpanded] = useState(false);
 
     return (
-        <View style={{ height: Math.round(height * WINDOW_HEIGHT_SHARE) }}>
+        <View style={{ height }}>
             {(nextHomeRun ? [homeRun, nextHomeRun] : [homeRun]).map((item) => (
                 <View
                     key={item.id}
+                    // Fabric would flatten this view when it turns visible, which reattaches the map and reloads its imagery.
+                    collapsable={false}
                     aria-hidden={item !== homeRun}
                     style={[StyleSheet.absoluteFill, item !== homeRun && styles.hidden]}
                 >

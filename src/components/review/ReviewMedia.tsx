@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MediaItem } from '../../state/api';
-import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, MIN_TOUCH_TARGET, radius, spacing } from '../../styles';
 import { Icon, Text, Touchable } from '../common';
 import { MediaThumbnail } from '../media/MediaThumbnail';
 import { MediaViewer } from '../media/MediaViewer';
@@ -45,6 +45,7 @@ export function ReviewMedia({ media, removedIds = [], onToggle }: ReviewMediaPro
                                     color="danger"
                                     align="center"
                                     aria-live="polite"
+                                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                                     style={styles.removedLabel}
                                 >
                                     Will be removed

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../styles';
 import { Card, Skeleton } from '../common';
+import { useReviewMapHeight } from './ReviewMap';
 
 const CARD_COUNT = 8;
 
@@ -23,7 +24,7 @@ export function CardsSkeleton({ height }: { height: number }): ReactElement {
 export function ReviewItemSkeleton(): ReactElement {
     return (
         <Card flush style={styles.item}>
-            <Skeleton height={200} borderRadius={0} />
+            <Skeleton height={useReviewMapHeight()} borderRadius={0} />
             <View style={styles.details}>
                 <Skeleton width="60%" height={20} />
                 <Skeleton width="45%" />
@@ -35,8 +36,8 @@ export function ReviewItemSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    gap: { height: spacing.sm },
-    cards: { gap: spacing.sm },
+    gap: { height: spacing.md },
+    cards: { gap: spacing.md },
     item: { margin: spacing.lg },
     details: { gap: spacing.md, padding: spacing.lg },
 });

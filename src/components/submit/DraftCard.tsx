@@ -43,7 +43,7 @@ export function DraftCard({ draft, showsPlayer }: { draft: Draft; showsPlayer: b
     const description = distanceFt === null ? subtitle : `${distanceFt} feet, ${subtitle}`;
 
     function openDraft(): void {
-        router.push(isSubmitted(draft) ? `/submitted/${draft.id}` : `/drafts/${draft.id}`);
+        router.navigate(isSubmitted(draft) ? `/submitted/${draft.id}` : `/drafts/${draft.id}`);
     }
 
     function renderAction(): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, type Tone, useAppTheme } from '../../styles';
+import { radius, spacing, type Tone, useAppTheme, useIsTextLarge } from '../../styles';
 import { Card, Icon, type IconName, Text } from '../common';
 
 interface InfoCardProps {
@@ -15,10 +15,11 @@ interface InfoCardProps {
 /** A card that states one thing, with its controls below. */
 export function InfoCard({ icon, tone = 'neutral', title, message, children }: InfoCardProps): ReactElement {
     const { background, foreground } = useAppTheme().tones[tone];
+    const isTextLarge = useIsTextLarge();
 
     return (
         <Card style={styles.card}>
-            <View style={styles.row}>
+            <View style={[styles.row, isTextLarge && styles.stacked]}>
                 <View style={[styles.disc, { backgroundColor: background }]}>
                     <Icon name={icon} tint={foreground} />
                 </View>
@@ -37,6 +38,7 @@ export function InfoCard({ icon, tone = 'neutral', title, message, children }: I
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+    stacked: { flexDirection: 'column' },
     disc: { padding: 10, borderRadius: radius.pill },
-    text: { flex: 1, gap: 2 },
+    text: { flexShrink: 1, gap: 2 },
 });

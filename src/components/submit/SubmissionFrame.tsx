@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radius, spacing } from '../../styles';
+import { MIN_TOUCH_TARGET, radius, spacing, useIsTextLarge } from '../../styles';
 import { Card, Distance, Divider, Icon, Skeleton, Text, Touchable } from '../common';
 
 export const SUBMISSION_THUMBNAIL_SIZE = 52;
@@ -23,13 +23,14 @@ interface SubmissionFrameProps {
 /** The card that drafts and stored home runs share: a summary above, the state and its actions below. */
 export function SubmissionFrame(props: SubmissionFrameProps): ReactElement {
     const { thumbnail, distanceFt, subtitle, pill, label, onPress, deleteLabel, onDelete, children } = props;
+    const isTextLarge = useIsTextLarge();
 
     return (
         <Card flush>
             <View style={styles.top}>
                 <Touchable label={label} onPress={onPress} style={styles.summary}>
-                    {thumbnail}
-                    <View style={styles.details}>
+                    {!isTextLarge && thumbnail}
+                    <View style={styles.fill}>
                         <View style={styles.headline}>
                             {distanceFt === null ? (
                                 <Text variant="title" uppercase>
@@ -57,12 +58,14 @@ export function SubmissionFrame(props: SubmissionFrameProps): ReactElement {
     );
 }
 
-/** A row of the card's body: the state on the left and, when there is one, its action on the right. */
+/** A row of the card's body: the state on the left and, when there is one, its action on the right, or below large text. */
 export function SubmissionRow({ children, action }: { children: ReactNode; action?: ReactNode }): ReactElement {
+    const isTextLarge = useIsTextLarge();
+
     return (
-        <View style={styles.row}>
-            <View style={styles.state}>{children}</View>
-            {action && <View style={styles.action}>{action}</View>}
+        <View style={!isTextLarge && styles.row}>
+            <View style={[styles.state, !isTextLarge && styles.fill]}>{children}</View>
+            {action && <View style={isTextLarge ? styles.stackedAction : styles.action}>{action}</View>}
         </View>
     );
 }
@@ -85,7 +88,7 @@ export function SubmissionSkeleton(): ReactElement {
 const styles = StyleSheet.create({
     top: { flexDirection: 'row', alignItems: 'flex-start' },
     summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
-    details: { flex: 1 },
+    fill: { flex: 1 },
     headline: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -106,12 +109,12 @@ const styles = StyleSheet.create({
     body: { paddingHorizontal: spacing.md },
     row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
     state: {
-        flex: 1,
         flexDirection: 'row',
         flexWrap: 'wrap',
         columnGap: spacing.md,
         rowGap: spacing.xs,
         paddingVertical: spacing.md,
     },
+    stackedAction: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginBottom: spacing.xs },
     action: { maxWidth: '50%', marginRight: -spacing.sm },
 });

@@ -18,8 +18,8 @@ export function WitnessPhoneField(props: Omit<ComponentProps<typeof TextField>, 
     return (
         <TextField
             label="Witness's mobile number"
-            icon="cellphone-message"
-            placeholder="(555) 555-0123"
+            icon="cellphone"
+            placeholder="(202) 555-0123"
             keyboardType="phone-pad"
             autoComplete="off"
             maxLength={MAX_PHONE_LENGTH}

@@ -36,7 +36,7 @@ export function NotificationSetting({ account }: { account: Account }): ReactEle
                 icon="bell-outline"
                 title="Notifications"
                 subtitle="Only review results and witness confirmations"
-                trailing={<Switch aria-label="Notifications" value={isEnabled} onValueChange={changeSetting} />}
+                trailing={<Switch accessibilityLabel="Notifications" value={isEnabled} onValueChange={changeSetting} />}
             />
             {isEnabled && permission === 'denied' && (
                 <Banner

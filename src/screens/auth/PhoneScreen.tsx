@@ -1,5 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { SignInStep } from '../../components/auth/SignInStep';
 import { Button, Card, IconText, TextField } from '../../components/common';
@@ -23,7 +24,9 @@ export function PhoneScreen(): ReactElement {
         setErrorText(undefined);
     }
 
+    // On Android, a screen that mounts under an open keyboard gets no keyboard event and does not avoid it.
     function openCodeScreen(): void {
+        Keyboard.dismiss();
         router.push({ pathname: '/sign-in-code', params: { phone } });
     }
 
@@ -33,6 +36,7 @@ export function PhoneScreen(): ReactElement {
             return;
         }
         changePhone(formatPhone(phone));
+        Keyboard.dismiss();
         const { error } = await sendSignInCode({ body: { phone } });
         if (error) {
             setErrorText(getErrorText(error));

@@ -7,7 +7,7 @@ import { getCardHeight } from '../../components/cards/cardLayout';
 import { FlipCard } from '../../components/cards/FlipCard';
 import { getFirstName } from '../../components/cards/playerName';
 import { BackHeader, Chip, OfflineBanner, Screen, Skeleton, Text } from '../../components/common';
-import { COMPACT_FONT_SCALE, radius, spacing } from '../../styles';
+import { radius, spacing, useIsTextLarge } from '../../styles';
 import { type LoadedPlayer, PlayerLoader } from '../profile/PlayerLoader';
 
 const GAP = spacing.md;
@@ -15,9 +15,10 @@ const TABLET_CARD_WIDTH = 240;
 
 /** Text on a card scales with the card, so large system text gets one wide column. */
 function useCardGrid(): { columnCount: number; cardWidth: number } {
-    const { width, fontScale } = useWindowDimensions();
+    const { width } = useWindowDimensions();
+    const isTextLarge = useIsTextLarge();
     const contentWidth = width - 2 * spacing.lg;
-    const columnCount = Math.max(fontScale > COMPACT_FONT_SCALE ? 1 : 2, Math.floor(contentWidth / TABLET_CARD_WIDTH));
+    const columnCount = Math.max(isTextLarge ? 1 : 2, Math.floor(contentWidth / TABLET_CARD_WIDTH));
     return { columnCount, cardWidth: (contentWidth - GAP * (columnCount - 1)) / columnCount };
 }
 

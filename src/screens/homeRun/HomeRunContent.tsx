@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { formatLocality } from '../../components/ballparks/BallparkList';
@@ -7,13 +7,14 @@ import { Avatar, Card, Divider, Icon, IconButton, ListRow } from '../../componen
 import { Scoreboard } from '../../components/homeRun/Scoreboard';
 import { FieldMap } from '../../components/map/FieldMap';
 import { MediaCarousel } from '../../components/media/MediaCarousel';
-import type { HomeRunDetail, MediaItem } from '../../state/api';
+import { useReportableViewer } from '../../components/media/useReportableViewer';
+import type { HomeRunDetail } from '../../state/api';
 import { spacing } from '../../styles';
 import { formatDate, GAME_TYPE_LABELS } from '../../utils/format';
-import { navigateBack } from '../../utils/navigateBack';
 import { useMapHeight } from '../../hooks/useMapHeight';
 import { useOwnPlayer } from '../../hooks/useOwnPlayer';
 import { useReportSheet } from '../../components/safety/useReportSheet';
+import { FLOATING_HEADER_HEIGHT, FloatingHeader } from './FloatingHeader';
 
 const AVATAR_SIZE = 44;
 
@@ -23,35 +24,31 @@ export function HomeRunContent({ homeRun }: { homeRun: HomeRunDetail }): ReactEl
     const canReport = useOwnPlayer(playerId) === undefined;
     const { openReport, reportSheet } = useReportSheet();
     const player = { id: playerId, displayName };
+    const { openViewer, renderReportButton, modals } = useReportableViewer({ items: media, player });
+    const [isMapHidden, setIsMapHidden] = useState(false);
 
-    const renderMediaAction = (item: MediaItem): ReactElement => (
+    const reportButton = canReport && (
         <IconButton
             variant="overlay"
             icon="flag-outline"
-            label={`Report this ${item.kind}`}
-            onPress={() => openReport({ targetType: 'media', targetId: item.id, noun: item.kind, player })}
+            label="Report this home run"
+            onPress={() => openReport({ targetType: 'homeRun', targetId: id, noun: 'home run', player })}
         />
     );
 
     return (
-        <>
-            <ScrollView>
+        <View style={styles.container}>
+            <FloatingHeader title={`${displayName} · ${homeRun.distanceFt} ft`} isOpaque={isMapHidden} action={reportButton} />
+            <ScrollView
+                scrollEventThrottle={16}
+                onScroll={({ nativeEvent }) => setIsMapHidden(nativeEvent.contentOffset.y > mapHeight - FLOATING_HEADER_HEIGHT)}
+            >
                 <FieldMap
                     animateLine
                     plate={{ lat: homeRun.plateLat, lng: homeRun.plateLng }}
                     landing={{ lat: homeRun.landLat, lng: homeRun.landLng }}
                     style={{ height: mapHeight }}
                 />
-                <IconButton variant="overlay" icon="arrow-left" label="Back" onPress={navigateBack} style={styles.back} />
-                {canReport && (
-                    <IconButton
-                        variant="overlay"
-                        icon="flag-outline"
-                        label="Report this home run"
-                        onPress={() => openReport({ targetType: 'homeRun', targetId: id, noun: 'home run', player })}
-                        style={styles.report}
-                    />
-                )}
                 <Scoreboard homeRun={homeRun} />
                 <View style={styles.details}>
                     <Card flush>
@@ -73,17 +70,17 @@ export function HomeRunContent({ homeRun }: { homeRun: HomeRunDetail }): ReactEl
                             onPress={() => router.push(`/ballparks/${ballpark.id}`)}
                         />
                     </Card>
-                    <MediaCarousel items={media} renderAction={canReport ? renderMediaAction : undefined} />
+                    <MediaCarousel items={media} onOpen={openViewer} renderAction={renderReportButton} />
                 </View>
             </ScrollView>
             {reportSheet}
-        </>
+            {modals}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    back: { position: 'absolute', top: spacing.md, left: spacing.lg },
-    report: { position: 'absolute', top: spacing.md, right: spacing.lg },
-    details: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
+    container: { flex: 1 },
+    details: { gap: spacing.md, padding: spacing.lg },
     ballparkIcon: { width: AVATAR_SIZE, alignItems: 'center' },
 });

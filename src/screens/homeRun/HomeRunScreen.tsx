@@ -11,6 +11,7 @@ import { useBlockedPlayerIds } from '../../hooks/useBlockedPlayerIds';
 import { useMapHeight } from '../../hooks/useMapHeight';
 import { useGetHomeRunQuery } from '../../state/api';
 import { createThemedStyles, spacing } from '../../styles';
+import { FLOATING_HEADER_HEIGHT } from './FloatingHeader';
 import { HomeRunContent } from './HomeRunContent';
 import { ShareBar } from './ShareBar';
 
@@ -18,7 +19,7 @@ function HomeRunSkeleton(): ReactElement {
     const styles = useStyles();
     return (
         <>
-            <Skeleton height={useMapHeight()} borderRadius={0} />
+            <Skeleton height={useMapHeight() - FLOATING_HEADER_HEIGHT} borderRadius={0} />
             <View style={styles.scoreboardSkeleton}>
                 <Skeleton onHeader width={150} height={64} />
                 <Skeleton onHeader height={48} />

@@ -9,12 +9,12 @@ import {
     EmptyState,
     IconButton,
     OfflineBanner,
+    PagedList,
     Screen,
     SegmentedControl,
     Skeleton,
     TabHeader,
 } from '../../components/common';
-import { HomeRunList } from '../../components/homeRun/HomeRunList';
 import { HomeRunRow } from '../../components/homeRun/HomeRunRow';
 import { formatBoardName } from '../../components/homeRun/homeRunText';
 import { RowsSkeleton } from '../../components/homeRun/RowsSkeleton';
@@ -109,13 +109,13 @@ export function LeaderboardScreen(): ReactElement {
                 />
             )}
             {!isFilterBarInList && <View style={styles.pinnedFilterBar}>{filterBar}</View>}
-            <HomeRunList
+            <PagedList
                 // Other filters start at the top of a new list.
                 key={Object.values(filters).join()}
                 testID="leaderboard"
                 query={query}
                 items={entries}
-
+                keyExtractor={({ id }) => id}
                 getItemType={(_entry, index) => (index < firstRowIndex ? 'leader' : 'row')}
                 renderItem={renderEntry}
                 ListHeaderComponent={isFilterBarInList ? filterBar : null}

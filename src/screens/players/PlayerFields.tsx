@@ -6,7 +6,7 @@ import { Checkbox, ChoiceCards, Field, StatePicker, TextField } from '../../comp
 import { DivisionField } from '../../components/players/DivisionField';
 import { computeDivision, getDisplayName, isValidName, normalizeText } from '../../domain';
 import type { OwnPlayer } from '../../state/api';
-import { spacing } from '../../styles';
+import { spacing, useIsTextLarge } from '../../styles';
 import { parseBirthYear, type PlayerFormValues } from './playerFormSchema';
 
 const BIRTHDAY_OPTIONS = [
@@ -42,6 +42,7 @@ function getNameHint(firstName: string, lastName: string, player: OwnPlayer | un
 
 export function PlayerFields({ form, player, seasonYear }: PlayerFieldsProps): ReactElement {
     const { control, setFocus } = form;
+    const isTextLarge = useIsTextLarge();
     const values = useWatch({ control });
     const { bornAfterMay1 } = values;
     const nameHint = getNameHint(normalizeText(values.firstName ?? ''), normalizeText(values.lastName ?? ''), player);
@@ -71,17 +72,17 @@ export function PlayerFields({ form, player, seasonYear }: PlayerFieldsProps): R
     return (
         <>
             <Field hint={nameHint}>
-                <View style={styles.names}>
+                <View style={[styles.names, isTextLarge && styles.stackedNames]}>
                     {renderTextField('firstName', {
                         ...NAME_INPUT_PROPS,
-                        style: styles.name,
+                        style: isTextLarge ? undefined : styles.name,
                         label: 'First name',
                         onSubmitEditing: () => setFocus('lastName'),
                     })}
                     {renderTextField('lastName', {
                         ...NAME_INPUT_PROPS,
                         label: 'Last name',
-                        style: styles.name,
+                        style: isTextLarge ? undefined : styles.name,
                         onSubmitEditing: () => setFocus('birthYear'),
                     })}
                 </View>
@@ -145,5 +146,6 @@ export function PlayerFields({ form, player, seasonYear }: PlayerFieldsProps): R
 
 const styles = StyleSheet.create({
     names: { flexDirection: 'row', gap: spacing.sm },
+    stackedNames: { flexDirection: 'column' },
     name: { flex: 1 },
 });

@@ -15,7 +15,7 @@ const NO_VALUE = '–';
 function getStats(profile: PlayerProfile | undefined): Stat[] {
     const nationalRank = profile?.nationalRank;
     return [
-        { value: profile ? `${profile.longestFt} FT` : NO_VALUE, label: 'Longest', isHighlighted: true },
+        { value: profile ? String(profile.longestFt) : NO_VALUE, unit: profile && 'FT', label: 'Longest', isHighlighted: true },
         nationalRank
             ? { value: formatRank(nationalRank.rank), label: `${nationalRank.division} nation` }
             : { value: NO_VALUE, label: 'National rank' },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatEarnedCount, isEarned } from '../../components/cards/cardCollection';
@@ -7,7 +7,7 @@ import { FlipCard } from '../../components/cards/FlipCard';
 import { Button, Card, SectionHeader, Text } from '../../components/common';
 import { describeMedia } from '../../components/media/mediaText';
 import { MediaThumbnail } from '../../components/media/MediaThumbnail';
-import { MediaViewer } from '../../components/media/MediaViewer';
+import { useReportableViewer } from '../../components/media/useReportableViewer';
 import { getChartLayout } from '../../components/profile/chartLayout';
 import { DistanceChart } from '../../components/profile/DistanceChart';
 import type { Highlight, HomeRunSummary } from '../../state/api';
@@ -59,7 +59,7 @@ export function ChartSection({ homeRuns }: { homeRuns: HomeRunSummary[] }): Reac
                     <DistanceChart layout={layout} />
                 ) : (
                     <Text variant="bodySmall" color="textMuted">
-                        The chart starts with a home run on a second day.
+                        The chart appears after home runs on two different days.
                     </Text>
                 )}
             </Card>
@@ -67,13 +67,21 @@ export function ChartSection({ homeRuns }: { homeRuns: HomeRunSummary[] }): Reac
     );
 }
 
-export function HighlightsSection({ highlights }: { highlights: Highlight[] }): ReactElement {
-    const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-
-    function openHomeRun({ homeRunId }: Highlight): void {
-        setViewerIndex(null);
-        router.push(`/home-runs/${homeRunId}`);
-    }
+export function HighlightsSection({ player, highlights }: { player: LoadedPlayer; highlights: Highlight[] }): ReactElement {
+    const { openViewer, modals } = useReportableViewer({
+        items: highlights,
+        player,
+        renderFooter: ({ homeRunId }, closeViewer) => (
+            <Button
+                variant="header"
+                label="See this home run"
+                onPress={() => {
+                    closeViewer();
+                    router.push(`/home-runs/${homeRunId}`);
+                }}
+            />
+        ),
+    });
 
     return (
         <View style={styles.section}>
@@ -86,7 +94,7 @@ export function HighlightsSection({ highlights }: { highlights: Highlight[] }): 
                     <MediaThumbnail
                         media={item}
                         label={`Open ${describeMedia(item, index, highlights.length)}`}
-                        onPress={() => setViewerIndex(index)}
+                        onPress={() => openViewer(index)}
                         style={styles.highlight}
                     />
                 )}
@@ -95,16 +103,7 @@ export function HighlightsSection({ highlights }: { highlights: Highlight[] }): 
                 style={styles.strip}
                 contentContainerStyle={styles.stripContent}
             />
-            {viewerIndex !== null && (
-                <MediaViewer
-                    items={highlights}
-                    initialIndex={viewerIndex}
-                    onClose={() => setViewerIndex(null)}
-                    renderFooter={(highlight) => (
-                        <Button variant="header" label="See this home run" onPress={() => openHomeRun(highlight)} />
-                    )}
-                />
-            )}
+            {modals}
         </View>
     );
 }

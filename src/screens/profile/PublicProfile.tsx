@@ -2,8 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { SectionHeader } from '../../components/common';
-import { HomeRunList } from '../../components/homeRun/HomeRunList';
+import { PagedList, SectionHeader } from '../../components/common';
 import { HomeRunRow } from '../../components/homeRun/HomeRunRow';
 import type { PlayerProfile } from '../../state/api';
 import { useListOlderHomeRunsInfiniteQuery } from '../../state/profile/profileApi';
@@ -37,7 +36,7 @@ export function PublicProfile({ player, profile, onNameHiddenChange }: PublicPro
             <View style={styles.sections}>
                 <CardsSection player={player} />
                 <ChartSection homeRuns={homeRuns} />
-                {profile.highlights.length > 0 && <HighlightsSection highlights={profile.highlights} />}
+                {profile.highlights.length > 0 && <HighlightsSection player={player} highlights={profile.highlights} />}
                 <SectionHeader title="Home runs" />
             </View>
         </>
@@ -46,10 +45,10 @@ export function PublicProfile({ player, profile, onNameHiddenChange }: PublicPro
     return (
         <>
             <View style={styles.overscrollBackdrop} />
-            <HomeRunList
+            <PagedList
                 query={{ ...olderQuery, refetch: player.query.refetch }}
                 items={homeRuns}
-
+                keyExtractor={({ id }) => id}
                 renderItem={({ item, index }) => (
                     <View style={styles.row}>
                         <HomeRunRow list="player" homeRun={item} isFirst={index === 0} isLast={index === homeRuns.length - 1} />

@@ -8,18 +8,22 @@ import { spacing } from '../../styles';
 import { useDecision } from './useDecision';
 import { useSuspensionConfirmation } from './useSuspensionConfirmation';
 
-/** Approve ignores taps this long after an item appears, so that a double tap cannot publish it unseen. */
+/** Approve ignores taps this long after the media appears, so that a double tap cannot publish it unseen. */
 const APPROVE_DELAY_MS = 400;
 
 interface HomeRunActionsProps {
     item: ReviewItem;
     removedMediaIds: string[];
+    /** Until the media has been on screen, the main button scrolls to it instead of approving. */
+    isMediaSeen: boolean;
+    onShowMedia: () => void;
     onSkip: (() => void) | undefined;
     onDecided: () => void;
 }
 
 /** Must be remounted for each revision of an item. */
-export function HomeRunActions({ item, removedMediaIds, onSkip, onDecided }: HomeRunActionsProps): ReactElement {
+export function HomeRunActions(props: HomeRunActionsProps): ReactElement {
+    const { item, removedMediaIds, isMediaSeen, onShowMedia, onSkip, onDecided } = props;
     const { id, revision, displayName, distanceFt } = item;
     const [approveHomeRun] = useApproveHomeRunMutation();
     const [rejectHomeRun] = useRejectHomeRunMutation();
@@ -29,9 +33,10 @@ export function HomeRunActions({ item, removedMediaIds, onSkip, onDecided }: Hom
     const [canApprove, setCanApprove] = useState(false);
 
     useEffect(() => {
+        if (!isMediaSeen) return;
         const timer = setTimeout(() => setCanApprove(true), APPROVE_DELAY_MS);
         return () => clearTimeout(timer);
-    }, []);
+    }, [isMediaSeen]);
 
     function sendApproval(): void {
         void sendDecision({
@@ -64,13 +69,21 @@ export function HomeRunActions({ item, removedMediaIds, onSkip, onDecided }: Hom
                     style={styles.button}
                 />
                 {onSkip && <IconButton icon="skip-next-outline" label="Skip for now" onPress={onSkip} />}
-                <Button
-                    label="Approve"
-                    busy={pendingAction === 'approve'}
-                    disabled={!canApprove}
-                    onPress={sendApproval}
-                    style={styles.button}
-                />
+                {isMediaSeen ? (
+                    <Button
+                        label="Approve"
+                        busy={pendingAction === 'approve'}
+                        disabled={!canApprove}
+                        onPress={sendApproval}
+                        style={styles.button}
+                    />
+                ) : (
+                    <Button
+                        label={item.media.some(({ kind }) => kind === 'video') ? 'See video' : 'See photos'}
+                        onPress={onShowMedia}
+                        style={styles.button}
+                    />
+                )}
             </View>
             <RejectSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} onReject={sendRejection} />
         </ActionBar>

@@ -31,10 +31,10 @@ function NameChangeCard({ change, onDecided }: { change: NameChange; onDecided: 
                 <Avatar name={requestedName} />
                 <View style={styles.fill}>
                     <Text variant="title">{requestedName}</Text>
-                    <Text
-                        variant="caption"
-                        color="textMuted"
-                    >{`Now shown as ${publicName} · ${formatWaitingTime(change.requestedAt)}`}</Text>
+                    <Text variant="caption" color="textMuted">{`Would replace “${publicName}”`}</Text>
+                    <Text variant="caption" color="textMuted">
+                        {formatWaitingTime(change.requestedAt)}
+                    </Text>
                 </View>
             </View>
             <View style={styles.row}>

@@ -52,7 +52,7 @@ function ReportCaseCard({ reportCase, onDecided }: { reportCase: ReportCase; onD
                     />
                     {player && (
                         <Button
-                            variant="dangerFilled"
+                            variant="danger"
                             label={isHidden ? 'Keep hidden' : 'Hide'}
                             busy={pendingAction === 'hide'}
                             onPress={() => resolveCase('hide')}

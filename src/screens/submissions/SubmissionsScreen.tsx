@@ -107,7 +107,7 @@ export function SubmissionsScreen(): ReactElement {
     const { playerId } = useLocalSearchParams<{ playerId?: string }>();
     const players = usePlayers().currentData;
     const player = players?.find(({ id }) => id === playerId);
-    const title = player ? `${player.firstName}'s Submissions` : 'My Submissions';
+    const title = player ? `${player.firstName}'s submissions` : 'My Submissions';
     const header = <BackHeader title={title} preserveCase={player !== undefined} actions={<SyncStatusPill />} />;
 
     return (

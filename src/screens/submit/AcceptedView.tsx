@@ -42,7 +42,7 @@ export function AcceptedView({ receipt: { draft, submission } }: { receipt: Rece
                 icon="clock-outline"
                 tone="warning"
                 title="In review"
-                message={`A person checks every home run before it's published. Until it's approved and joins the ${submission.division} leaderboard, only you and our reviewers can see it.`}
+                message={`A person checks it before it joins the ${submission.division} leaderboard. Until then, only you and our reviewers can see it.`}
             />
             {draft.witnessPhone !== '' && (
                 <InfoCard

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
+import { DistanceHero } from '../../components/artwork/DistanceHero';
 import { ActionBar, BackHeader, Button, Distance, Screen, Text } from '../../components/common';
-import { DistanceHero } from '../../components/submit/DistanceHero';
 import { formatOccasion } from '../../components/submit/draftText';
 import { StorageNotice } from '../../components/submit/StorageNotice';
 import { startFollowUpDraft } from '../../state/drafts/draftCreation';

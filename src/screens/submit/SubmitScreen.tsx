@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DistanceHero } from '../../components/artwork/DistanceHero';
 import { EmptyArtwork } from '../../components/artwork/EmptyArtwork';
 import {
     ActionBar,
@@ -17,7 +18,6 @@ import {
     TabHeader,
     Text,
 } from '../../components/common';
-import { DistanceHero } from '../../components/submit/DistanceHero';
 import { DraftCard } from '../../components/submit/DraftCard';
 import { StorageNotice } from '../../components/submit/StorageNotice';
 import { SyncStatusPill } from '../../components/submit/SyncStatusPill';
@@ -105,7 +105,7 @@ function SubmitContent({ header }: { header: ReactElement }): ReactElement {
             <FieldFixCard />
             <Card flush>
                 <ListRow
-                    icon="clipboard-list-outline"
+                    icon="clipboard-text-outline"
                     title="My Submissions"
                     subtitle="Review results, witnesses and check-ins"
                     onPress={() => router.push('/submissions')}

@@ -7,6 +7,7 @@ import { PagedList, QueryView, Skeleton, Text } from '..';
 
 // An icon whose font is not loaded updates after the test has ended.
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true, useScrollToTop: jest.fn() }));
 
 const SERVER_ERROR = { isError: true, error: { status: 500, code: 'internal_error' } };
 

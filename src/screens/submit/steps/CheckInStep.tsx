@@ -52,7 +52,7 @@ export function CheckInStep({ draft, flow }: StepProps): ReactElement {
             <InfoCard
                 icon="calendar-remove-outline"
                 title="Check-in is for the day itself"
-                message={`This home run was on ${formatDate(draft.date)}, and it can still be ranked. Next time, tap "I'm at the field" on the Submit tab before you leave.`}
+                message={`This home run was on ${formatDate(draft.date)}, and it can still be ranked. Next time, tap “I'm at the field” on the Submit tab before you leave.`}
             />
         );
     }

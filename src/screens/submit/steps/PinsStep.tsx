@@ -27,7 +27,10 @@ function useRankPreview(draft: Draft): ReactElement | undefined {
     const aheadCount = currentData.items.reduce((sum, item) => sum + (item.distanceFt >= distanceFt ? item.count : 0), 0);
     return (
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            Would rank <Text variant="captionStrong">{formatRank(aheadCount + 1)}</Text>
+            Would rank{' '}
+            <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {formatRank(aheadCount + 1)}
+            </Text>
             {` in ${division}${draft.gameType === 'practice' ? ' practice' : ''} nationally`}
         </Text>
     );

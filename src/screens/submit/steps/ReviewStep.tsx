@@ -30,7 +30,7 @@ import { StepScreen } from '../StepScreen';
 import type { StepProps } from '../useDraftFlow';
 import { useDraftPlayer } from '../useDraftPlayer';
 
-const THUMBNAIL_SIZE = 36;
+const THUMBNAIL_SIZE = 32;
 
 interface SummaryRow {
     step: DraftStep;
@@ -170,7 +170,7 @@ export function ReviewStep({ draft, flow }: StepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    map: { height: 180 },
+    map: { height: 160 },
     distanceRow: {
         flexDirection: 'row',
         flexWrap: 'wrap',

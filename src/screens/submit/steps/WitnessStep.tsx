@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, Text } from '../../../components/common';
+import { Banner, Button, IconText } from '../../../components/common';
 import { VerifiedSteps } from '../../../components/submit/VerifiedSteps';
 import { getWitnessPhoneError, WitnessPhoneField } from '../../../components/submit/WitnessPhoneField';
 import { editDraft } from '../../../state/drafts/draftEditing';
@@ -50,10 +50,10 @@ export function WitnessStep({ draft, flow }: StepProps): ReactElement {
             />
             {keepsWitness(draft) && <Banner message="This home run already has a witness. Leave this empty to keep them." />}
             <VerifiedSteps hasCheckIn={hasCheckIn(draft)} hasWitness={(!isEmpty && !error) || keepsWitness(draft)} />
-            <Text variant="bodySmall" color="textMuted">
-                After you submit, we open a text from you with a link. Your witness confirms with one tap and needs no app. Big Fly
-                never texts them.
-            </Text>
+            <IconText icon="message-text-outline">
+                After you submit, you send them a link by text. They confirm with one tap and need no app.
+            </IconText>
+            <IconText icon="shield-check-outline">Big Fly never texts your witness.</IconText>
         </StepScreen>
     );
 }

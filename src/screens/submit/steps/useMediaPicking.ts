@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type PickOptions, type PickResult, useAdapters } from '../../../adapters';
 import type { MediaSource } from '../../../components/submit/MediaSources';
 import { editDraft } from '../../../state/drafts/draftEditing';
-import { addMedia, type MediaRejection } from '../../../state/drafts/draftMedia';
+import { addMedia, type MediaRejection, restorePendingPick } from '../../../state/drafts/draftMedia';
 import { useAppDispatch } from '../../../state/hooks';
 
 export type PickProblem = { type: 'denied'; source: MediaSource } | { type: 'failed' } | { type: 'rejected'; code: MediaRejection };
@@ -19,6 +19,11 @@ export function useMediaPicking(draftId: string): MediaPicking {
     const dispatch = useAppDispatch();
     const [isPicking, setIsPicking] = useState(false);
     const [problem, setProblem] = useState<PickProblem | null>(null);
+
+    // Android can destroy the activity behind a picker and keep the process, so the check at start-up does not run again.
+    useEffect(() => {
+        void dispatch(restorePendingPick());
+    }, [dispatch]);
 
     function openPicker(source: MediaSource, options: PickOptions): Promise<PickResult> {
         if (source === 'library') return mediaPicker.pickFromLibrary(options);

@@ -1,5 +1,7 @@
 module.exports = {
     presets: ['babel-preset-expo'],
-    // Rewrites Paper imports so that a release bundle holds only the components in use.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    // Both plugins rewrite imports so that a release bundle holds only what is in use. The state picker's library imports lodash.
+    env: {
+        production: { plugins: ['react-native-paper/babel', ['transform-imports', { lodash: { transform: 'lodash/${member}' } }]] },
+    },
 };

@@ -1,4 +1,4 @@
-// Exports the iOS and Android release bundles, checks that neither contains development code, and prints their sizes.
+// Exports the iOS and Android release bundles, and checks their sizes and that neither contains development code.
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -8,7 +8,7 @@ import { runExpo } from './runExpo';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'] as const;
-const TARGET_BUNDLE_MB = 6;
+const MAX_BUNDLE_MB = 6;
 const FORBIDDEN_SOURCE = /^\/?(dev|e2e|src\/testing|server\/(?!src\/domain\/)\w+)\//;
 
 interface ExportMetadata {
@@ -29,10 +29,10 @@ for (const platform of PLATFORMS) {
     const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
     const sizeMb = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size / 1e6;
     console.log(`${platform}: ${sizeMb.toFixed(2)} MB in ${path.extname(bundle)} format, ${sources.length} modules`);
-    if (sizeMb > TARGET_BUNDLE_MB) console.warn(`${platform}: over the target of ${TARGET_BUNDLE_MB} MB`);
 
     // Proves that FORBIDDEN_SOURCE is applied to paths of the form that it expects.
     assert.ok(sources.includes('/src/adapters/device/index.ts'), `${platform} source map lacks /src/adapters/device/index.ts`);
     const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
     assert.deepEqual(forbiddenSources, [], `${platform} bundle contains development modules: ${forbiddenSources.join(', ')}`);
+    if (!options['no-bytecode']) assert.ok(sizeMb <= MAX_BUNDLE_MB, `${platform} bundle exceeds MAX_BUNDLE_MB (${MAX_BUNDLE_MB})`);
 }

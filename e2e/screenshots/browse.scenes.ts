@@ -15,7 +15,7 @@ async function findLeader(api: TestApi) {
     return leader;
 }
 
-scene('leaderboard-offline', async ({ page, capture }) => {
+scene('leaderboard-offline', async ({ page, context, capture }) => {
     await page.goto('/');
     await expect(getRows(page).first()).toBeVisible();
     await capture('leaderboard');
@@ -24,7 +24,9 @@ scene('leaderboard-offline', async ({ page, capture }) => {
     await capture('leaderboard-state-picker');
 
     await failRequests(page, '/leaderboard');
-    await page.reload();
+    await context.setOffline(true);
+    await expect(page.getByText("You're offline.")).toBeVisible();
+    await context.setOffline(false);
     await expect(page.getByText("Couldn't refresh.")).toBeVisible();
     await capture('leaderboard-refresh-failed');
 
@@ -109,8 +111,10 @@ scene('cards-locked', async ({ page, api, openSignedIn, capture }) => {
     await capture('profile-highlights');
 
     await page.getByRole('button', { name: 'See all cards' }).click();
-    await page.getByRole('button', { name: '225 Ft Club' }).click();
     await capture('cards');
+    await page.getByRole('button', { name: '300 Ft Club' }).click();
+    await capture('cards-flipped');
+    await page.mouse.wheel(0, 1000);
     await page.getByRole('button', { name: 'Double Digits' }).click();
 });
 

@@ -28,7 +28,9 @@ function scaleTextElements(fontScale: number) {
     }
     if (fontScale === 1) return;
 
-    const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')];
+    const hasText = (element: Element) =>
+        element.matches('input, textarea') || [...element.childNodes].some((node) => node instanceof Text);
+    const elements = [...document.querySelectorAll('body :not(svg *)')].filter(hasText);
     const keyframes = elements.map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         const scaleLength = (length: string) => (length === 'normal' ? length : `${parseFloat(length) * getMultiplier(element)}px`);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { STATE_NAMES } from '../../domain';
 import type { OwnPlayer } from '../../state/api';
-import { createThemedStyles, radius, spacing, useIsTextLarge } from '../../styles';
+import { CONTROL_FONT_SCALE, createThemedStyles, radius, spacing, useIsTextLarge } from '../../styles';
 import { formatNumber } from '../../utils/format';
 import { Avatar, Banner, Card, Divider, Icon, IconButton, ListRow, Skeleton, StatusPill, Text, Touchable } from '../common';
 import { StatRow } from '../homeRun/StatRow';
@@ -43,7 +43,11 @@ export function PlayerCard({ player }: { player: OwnPlayer }): ReactElement {
             <View style={styles.identity}>
                 <Avatar name={player.displayName} size={52} />
                 <View style={styles.name}>
-                    <Text role="heading" variant="title">{`${firstName} ${player.lastName}`}</Text>
+                    <Text
+                        role="heading"
+                        variant="title"
+                        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+                    >{`${firstName} ${player.lastName}`}</Text>
                     <Text variant="bodySmall" color="textMuted">{`${player.division} · ${STATE_NAMES[player.homeState]}`}</Text>
                 </View>
                 <IconButton

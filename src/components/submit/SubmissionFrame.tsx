@@ -30,7 +30,7 @@ export function SubmissionFrame(props: SubmissionFrameProps): ReactElement {
             <View style={styles.top}>
                 <Touchable label={label} onPress={onPress} style={styles.summary}>
                     {!isTextLarge && thumbnail}
-                    <View style={styles.fill}>
+                    <View style={styles.details}>
                         <View style={styles.headline}>
                             {distanceFt === null ? (
                                 <Text variant="title" uppercase>
@@ -58,14 +58,12 @@ export function SubmissionFrame(props: SubmissionFrameProps): ReactElement {
     );
 }
 
-/** A row of the card's body: the state on the left and, when there is one, its action on the right, or below large text. */
+/** A row of the card's body: the state on the left and, when there is one, its action on the right. */
 export function SubmissionRow({ children, action }: { children: ReactNode; action?: ReactNode }): ReactElement {
-    const isTextLarge = useIsTextLarge();
-
     return (
-        <View style={!isTextLarge && styles.row}>
-            <View style={[styles.state, !isTextLarge && styles.fill]}>{children}</View>
-            {action && <View style={isTextLarge ? styles.stackedAction : styles.action}>{action}</View>}
+        <View style={styles.row}>
+            <View style={styles.state}>{children}</View>
+            {action && <View style={styles.action}>{action}</View>}
         </View>
     );
 }
@@ -88,7 +86,7 @@ export function SubmissionSkeleton(): ReactElement {
 const styles = StyleSheet.create({
     top: { flexDirection: 'row', alignItems: 'flex-start' },
     summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
-    fill: { flex: 1 },
+    details: { flex: 1 },
     headline: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -109,12 +107,12 @@ const styles = StyleSheet.create({
     body: { paddingHorizontal: spacing.md },
     row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
     state: {
+        flex: 1,
         flexDirection: 'row',
         flexWrap: 'wrap',
         columnGap: spacing.md,
         rowGap: spacing.xs,
         paddingVertical: spacing.md,
     },
-    stackedAction: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginBottom: spacing.xs },
     action: { maxWidth: '50%', marginRight: -spacing.sm },
 });

@@ -66,7 +66,7 @@ export function ProfileHeroSkeleton(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    hero: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, backgroundColor: colors.header },
+    hero: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.header },
     identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     name: { flex: 1, gap: spacing.xs },
     chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },

@@ -58,25 +58,20 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
                     onDismiss={() => resolveRequest(false)}
                     contentContainerStyle={[styles.dialog, dialogSize]}
                 >
-                    <ScrollView
-                        role="alertdialog"
-                        aria-label={request.title}
-                        bounces={false}
-                        contentContainerStyle={styles.content}
-                    >
-                        <Text role="heading" variant="heading">
-                            {request.title}
-                        </Text>
-                        <Text color="textMuted" style={styles.message}>
-                            {request.message}
-                        </Text>
+                    <View role="alertdialog" aria-label={request.title} style={styles.content}>
+                        <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.text}>
+                            <Text role="heading" variant="heading">
+                                {request.title}
+                            </Text>
+                            <Text color="textMuted">{request.message}</Text>
+                        </ScrollView>
                         <Button
                             label={request.confirmLabel}
                             variant={request.destructive ? 'dangerFilled' : 'primary'}
                             onPress={() => resolveRequest(true)}
                         />
                         <Button label={request.cancelLabel ?? 'Cancel'} variant="secondary" onPress={() => resolveRequest(false)} />
-                    </ScrollView>
+                    </View>
                 </Modal>
             )}
         </ConfirmContext>
@@ -98,6 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
         backgroundColor: colors.surface,
         borderRadius: radius.xl,
     },
-    content: { gap: spacing.sm, padding: spacing.xl },
-    message: { marginBottom: spacing.md },
+    content: { flexShrink: 1, gap: spacing.sm, padding: spacing.xl },
+    text: { gap: spacing.sm, paddingBottom: spacing.md },
 }));

@@ -87,5 +87,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg, paddingTop: spacing.md },
     title: { flex: 1 },
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    footer: {
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md,
+        borderTopWidth: 1,
+        borderTopColor: colors.outline,
+    },
 }));

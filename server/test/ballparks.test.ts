@@ -80,10 +80,10 @@ describe('search by text', () => {
         expect(await searchNames({ q: 'salle park, LA' })).toEqual(['Salle Street Park', 'La Salle Park']);
     });
 
-    test('lists matches as typed before corrected ones', async () => {
+    test.each(['macon', 'macon little league'])('lists matches as typed before corrected ones for %s', async (q) => {
         await createBallpark(server, { name: 'Mason Park' });
         await createBallpark(server, { name: 'Macon Central Park' });
-        expect(await searchNames({ q: 'macon' })).toEqual(['Macon Central Park', 'Mason Park']);
+        expect(await searchNames({ q })).toEqual(['Macon Central Park', 'Mason Park']);
     });
 
     test('lists nearer matches first when a position is given', async () => {

@@ -84,7 +84,8 @@ async function findByText(search: TextSearch): Promise<BallparkRow[]> {
     if (rows.length > 0) return rows;
     const correctedTerms = await addCorrections(db, typedTerms, Infinity);
     const correctedRows = await findMatches(search, correctedTerms);
-    return correctedRows.length > 0 ? correctedRows : findMatches(search, removeGenericTerms(correctedTerms));
+    if (correctedRows.length > 0) return correctedRows;
+    return findMatches({ ...search, typedTerms: removeGenericTerms(typedTerms) }, removeGenericTerms(correctedTerms));
 }
 
 export function findNearestBallparks(

@@ -52,13 +52,14 @@ export class TestServer {
     }
 }
 
-async function truncateTables(databaseUrl: string) {
+async function deleteAllRows(databaseUrl: string) {
     await withClient(databaseUrl, async (client) => {
         const { rows } = await client.query(`
-            SELECT string_agg(format('%I.%I', schemaname, tablename), ', ') AS names FROM pg_tables
+            SELECT string_agg(format('DELETE FROM %I.%I', schemaname, tablename), '; ') AS statements FROM pg_tables
             WHERE schemaname IN ('public', 'graphile_worker') AND tablename <> 'migrations'`);
-        // The replica role disables the trigger that keeps the decision log append-only.
-        await client.query(`SET session_replication_role = replica; TRUNCATE ${rows[0].names}`);
+        // The replica role disables foreign keys and the trigger that keeps the decision log append-only.
+        // On a few rows, DELETE is much faster than TRUNCATE, which replaces the file of every table and index.
+        await client.query(`SET session_replication_role = replica; ${rows[0].statements}`);
     });
 }
 
@@ -101,7 +102,7 @@ export function useTestServer({
         beforeAll(start);
         afterAll(stop);
     } else {
-        beforeEach(() => truncateTables(databaseUrl).then(start));
+        beforeEach(() => deleteAllRows(databaseUrl).then(start));
         afterEach(stop);
     }
     return server;

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { lightTheme } from '../../../styles';
@@ -69,4 +69,16 @@ test('PagedList offers Retry for a failed next page', () => {
     fetchNextPage.mockClear();
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
     expect(fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+test('PagedList shows the refresh indicator until a pull has refetched', async () => {
+    let resolveRefetch;
+    renderPagedList({ refetch: () => new Promise((resolve) => (resolveRefetch = resolve)) });
+    const getRefreshProps = () => screen.UNSAFE_getByType(FlashList).props.refreshControl.props;
+
+    act(() => void getRefreshProps().onRefresh());
+    expect(getRefreshProps().refreshing).toBe(true);
+
+    await act(async () => resolveRefetch());
+    expect(getRefreshProps().refreshing).toBe(false);
 });

@@ -23,6 +23,12 @@ function scaleTextElements(fontScale: number) {
         return fontScale;
     }
 
+    // The server's pages have no React root, and follow the browser's default font size.
+    if (!document.getElementById('root')) {
+        document.documentElement.style.fontSize = `${fontScale * 100}%`;
+        return;
+    }
+
     for (const animation of document.getAnimations()) {
         if (animation.id === animationId) animation.cancel();
     }

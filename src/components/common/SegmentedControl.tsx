@@ -52,6 +52,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
                                 color={color}
                                 uppercase={isHeader}
                                 numberOfLines={1}
+                                adjustsFontSizeToFit
                                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                                 style={isHeader && styles.headerLabel}
                             >

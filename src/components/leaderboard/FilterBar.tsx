@@ -38,7 +38,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactElement {
                 onChange={(state) => onChange({ state })}
                 style={styles.statePicker}
             />
-            <View style={styles.toggles}>
+            <View style={[styles.toggles, isStacked && styles.wrap]}>
                 <SegmentedControl
                     label="Type"
                     options={GAME_OPTIONS}
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     statePicker: { flexGrow: 1, minWidth: 64 },
     toggles: { flexGrow: 4, flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
+    wrap: { flexWrap: 'wrap' },
     toggle: { flexGrow: 1, flexShrink: 1 },
 });

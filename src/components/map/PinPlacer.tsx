@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '../../adapters';
 import { getDistanceFt, isDistanceInRange, type Position } from '../../domain';
-import { COMPACT_FONT_SCALE, createThemedStyles, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, spacing, useIsTextLarge } from '../../styles';
 import { movePosition } from '../../utils/bearing';
 import { Button, SegmentedControl } from '../common';
 import { MapFrame } from './MapFrame';
@@ -41,6 +41,9 @@ export function PinPlacer({ ballpark, rankPreview, nextLabel, onNext, onAddField
     const mapRef = useRef<PinMapHandle>(null);
     const { pins, activePin } = state;
     const { plate, landing } = pins;
+    const isTooFar = !!plate && isPlateTooFar(plate, ballpark);
+    // With large text, that notice and the readout together would leave a small phone no map to correct the pin on.
+    const isReadoutHidden = useIsTextLarge() && isTooFar;
 
     function movePin(pin: PinName, position: Position): void {
         haptics.playEffect('impact');
@@ -64,7 +67,6 @@ export function PinPlacer({ ballpark, rankPreview, nextLabel, onNext, onAddField
     // The button also places each pin, so the whole step works without a gesture.
     function renderButton(): ReactElement {
         if (!plate) return <Button variant="secondary" label="Drop a pin at the center" onPress={dropPlatePin} />;
-        const isTooFar = isPlateTooFar(plate, ballpark);
         if (landing) {
             return (
                 <Button
@@ -112,6 +114,7 @@ export function PinPlacer({ ballpark, rankPreview, nextLabel, onNext, onAddField
                         style={[
                             styles.readoutRow,
                             { height: READOUT_HEIGHT * Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE) },
+                            isReadoutHidden && styles.hidden,
                         ]}
                     >
                         <PinReadout state={state} rankPreview={rankPreview} />
@@ -136,5 +139,6 @@ export function PinPlacer({ ballpark, rankPreview, nextLabel, onNext, onAddField
 const useStyles = createThemedStyles(({ colors }) => ({
     container: { flex: 1 },
     panel: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+    hidden: { display: 'none' },
     readoutRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

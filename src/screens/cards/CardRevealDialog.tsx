@@ -8,7 +8,7 @@ import { getFirstName } from '../../components/cards/playerName';
 import { FACE_DOWN_DURATION_MS, RevealedCard } from '../../components/cards/RevealedCard';
 import { Button, IconButton, Text } from '../../components/common';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { createThemedStyles, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, spacing } from '../../styles';
 import type { RevealStep } from './revealSequence';
 
 interface CardRevealDialogProps {
@@ -42,7 +42,7 @@ export function CardRevealDialog({ sequence, onClose }: CardRevealDialogProps): 
                 >
                     <ScrollView bounces={false} contentContainerStyle={styles.content}>
                         <View style={styles.caption}>
-                            <Text variant="overline" color="accent" uppercase>
+                            <Text variant="overline" color="accent" uppercase maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                                 {sequence.length > 1
                                     ? `New card · ${sequence.indexOf(step) + 1} of ${sequence.length}`
                                     : 'New card'}

@@ -29,11 +29,20 @@ async function applyVariant(page: Page, devTools: CDPSession, variant: (typeof V
     }
 }
 
+// react-native-web removes the dialog role from a modal that another one covers, but leaves its `aria-modal`.
+function isCoveredModalViolation(ruleId: string, html: string) {
+    return ruleId === 'aria-allowed-attr' && /^<div(?![^>]* role=)[^>]* aria-modal=/.test(html);
+}
+
 async function findSeriousViolations(page: Page) {
     const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
     return violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+        .flatMap(({ id, nodes }) =>
+            nodes
+                .filter(({ html }) => !isCoveredModalViolation(id, html))
+                .map((node) => `${id}: ${node.failureSummary} ${node.html}`)
+        );
 }
 
 async function captureVariants(page: Page, devTools: CDPSession, name: string) {

@@ -1,7 +1,7 @@
 import type { Division, GameType } from '../src/domain';
 import { createPublicPlayer, getRowLabels, getRows, mockLeaderboard, scrollToRank, selectState } from './support/browse';
 import { expect, test } from './support/fixtures';
-import { disconnectApi, failRequests } from './support/network';
+import { disconnectApi, failRequests, stallRequests } from './support/network';
 
 const MAX_MOUNTED_ROW_COUNT = 60;
 
@@ -111,6 +111,17 @@ test('a cold start without a connection shows the last leaderboard viewed, with 
     await expect(page.getByText(/You're offline\. Showing results from \d{1,2}:\d\d [AP]M\./)).toBeVisible();
     await expect(page.getByRole('radio', { name: '11U' })).toBeChecked();
     await expect(page.getByRole('button', { name: expectedLabel })).toBeVisible();
+});
+
+test('a cold start on a connection that does not answer shows the saved leaderboard', async ({ page }) => {
+    await page.goto('/');
+    await expect(getRows(page).first()).toBeVisible();
+    await stallRequests(page, '/leaderboard');
+
+    await page.reload();
+
+    await expect(page.getByText(/Weak signal\. Showing results from/)).toBeVisible();
+    await expect(getRows(page).first()).toBeVisible();
 });
 
 test('offline, a leaderboard that was not saved leads back to the saved one', async ({ page }) => {

@@ -42,7 +42,8 @@ function EmptyLeaderboard({ filters }: { filters: LeaderboardFilters }): ReactEl
 }
 
 export function LeaderboardScreen(): ReactElement {
-    const { filters, changeFilters, query, entries, fetchedAt, isOffline, hasRefreshFailed, snapshotFilters } = useLeaderboard();
+    const { filters, changeFilters, query, entries, fetchedAt, isOffline, isSlow, hasRefreshFailed, snapshotFilters } =
+        useLeaderboard();
     const hasLeader = filters.sort === 'longest' && entries?.[0]?.rank === 1;
     const firstRowIndex = hasLeader ? 1 : 0;
     // Two pinned rows of filters would leave little room for the list, so they scroll with it.
@@ -100,11 +101,11 @@ export function LeaderboardScreen(): ReactElement {
                     action={{ label: 'Show the saved leaderboard', onPress: () => changeFilters(snapshotFilters) }}
                 />
             )}
-            {fetchedAt !== undefined && !isOffline && hasRefreshFailed && (
+            {fetchedAt !== undefined && !isOffline && (isSlow || hasRefreshFailed) && (
                 <Banner
                     fullWidth
                     tone="warning"
-                    title="Couldn't refresh."
+                    title={isSlow ? 'Weak signal.' : "Couldn't refresh."}
                     message={`Showing results from ${formatTime(fetchedAt)}.`}
                 />
             )}

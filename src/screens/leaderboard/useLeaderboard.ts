@@ -10,6 +10,7 @@ import { leaderboardViewed, selectLeaderboardSnapshot } from '../../state/leader
 import { selectIsOnline } from '../../state/network/networkSlice';
 
 const DEFAULT_FILTERS: LeaderboardFilters = { division: '12U', game: 'game', sort: 'longest', state: undefined };
+const SLOW_RESPONSE_MS = 3_000;
 
 interface Leaderboard {
     filters: LeaderboardFilters;
@@ -20,9 +21,24 @@ interface Leaderboard {
     /** When `entries` were fetched, in epoch milliseconds. */
     fetchedAt: number | undefined;
     isOffline: boolean;
+    /** The first page has been loading for SLOW_RESPONSE_MS. */
+    isSlow: boolean;
     hasRefreshFailed: boolean;
     /** The filters of the leaderboard that is available offline. */
     snapshotFilters: LeaderboardFilters | undefined;
+}
+
+function useIsSlow(isLoading: boolean): boolean {
+    const [isSlow, setIsSlow] = useState(false);
+    useEffect(() => {
+        if (!isLoading) return;
+        const timer = setTimeout(() => setIsSlow(true), SLOW_RESPONSE_MS);
+        return () => {
+            clearTimeout(timer);
+            setIsSlow(false);
+        };
+    }, [isLoading]);
+    return isLoading && isSlow;
 }
 
 export function useLeaderboard(): Leaderboard {
@@ -46,7 +62,8 @@ export function useLeaderboard(): Leaderboard {
 
     // The snapshot may hold a home run that has since been hidden, so it never stands in for a server that responds.
     const isOffline = !isOnline || isConnectionError(query.error);
-    const usableSnapshot = isOffline && shallowEqual(filters, snapshotFilters) ? snapshot : null;
+    const isSlow = useIsSlow(query.isFetching && !fetchedEntries);
+    const usableSnapshot = (isOffline || isSlow) && shallowEqual(filters, snapshotFilters) ? snapshot : null;
     const allEntries = fetchedEntries ?? usableSnapshot?.entries;
     const entries = useMemo(
         () => allEntries?.filter(({ playerId }) => !blockedPlayerIds.has(playerId)),
@@ -61,6 +78,7 @@ export function useLeaderboard(): Leaderboard {
         entries,
         fetchedAt: fetchedEntries ? fulfilledTimeStamp : usableSnapshot?.fetchedAt,
         isOffline,
+        isSlow,
         hasRefreshFailed: query.isError && !query.isFetchNextPageError,
         snapshotFilters,
     };

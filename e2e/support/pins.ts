@@ -36,11 +36,9 @@ export async function tapMap(page: Page, x: number, y: number): Promise<void> {
 export async function placePins(page: Page, distanceM: number): Promise<void> {
     const targetFt = Math.round(distanceM * FEET_PER_METER);
     const resetButton = page.getByRole('button', { name: 'Reset pins' });
-    // A suggested home plate can arrive between the reset and the drop, and then replaces the drop button.
-    await expect(async () => {
-        if (await resetButton.isEnabled()) await resetButton.click();
-        await page.getByRole('button', { name: 'Drop a pin at the center' }).click({ timeout: 3_000 });
-    }).toPass();
+    if (await resetButton.isEnabled()) await resetButton.click();
+    // Unlike the drop button, a tap leaves a plate at the center whether or not a suggested one has arrived yet.
+    await tapMap(page, 0, 0);
     await page.getByRole('button', { name: 'Confirm home plate' }).click();
     await page.getByRole('button', { name: 'Zoom out' }).click();
 

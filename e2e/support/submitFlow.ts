@@ -41,7 +41,7 @@ export async function openBallparkStep(page: Page, date?: string) {
 
 export async function chooseBallpark(page: Page, ballpark: Ballpark) {
     await page.getByLabel('Search ballparks').fill(`${ballpark.name} ${ballpark.city}`);
-    await page.getByRole('button', { name: ballpark.name }).first().click();
+    await page.getByRole('button', { name: ballpark.name }).filter({ hasText: ballpark.city }).first().click();
     await expect(page.getByTestId('pin-map')).toBeVisible();
 }
 

@@ -108,12 +108,12 @@ async function expectRecomputedCards(player, homeRuns, previousTimes = {}) {
     const { body } = await server.request().get(`/players/${player.id}`);
     expect((body.cards ?? []).filter((card) => card.earnedOn).map((card) => card.cardId)).toEqual(shownIds);
 
-    const keptIds = computeCardIds(ownHomeRuns.filter(isRetained)).filter((cardId) => cardId in previousTimes);
+    const retainedIds = computeCardIds(ownHomeRuns.filter(isRetained)).filter((cardId) => cardId in previousTimes);
     const rows = await server.db.selectFrom('earnedCards').selectAll().where('playerId', '=', player.id).execute();
     const storedTimes = Object.fromEntries(rows.map((row) => [row.cardId, row.earnedAt]));
     expect(storedTimes).toEqual({
         ...Object.fromEntries(shownIds.map((cardId) => [cardId, expect.any(Date)])),
-        ...Object.fromEntries(keptIds.map((cardId) => [cardId, previousTimes[cardId]])),
+        ...Object.fromEntries(retainedIds.map((cardId) => [cardId, previousTimes[cardId]])),
     });
     return storedTimes;
 }

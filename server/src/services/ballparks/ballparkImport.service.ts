@@ -26,16 +26,16 @@ function isSameSite(first: Position, second: Position): boolean {
 
 /** Returns one entry per written row. A generated name never replaces a real one. */
 async function upsertRecords(db: Database, records: BallparkRecord[]): Promise<{ isNew: boolean }[]> {
-    const keptName = sql`CASE WHEN is_generated_name(excluded.name) AND NOT is_generated_name(ballparks.name)
+    const mergedName = sql`CASE WHEN is_generated_name(excluded.name) AND NOT is_generated_name(ballparks.name)
         THEN ballparks.name ELSE excluded.name END`;
     const { rows } = await sql<{ isNew: boolean }>`
         INSERT INTO ballparks (source_id, name, city, state, lat, lng)
         SELECT * FROM json_to_recordset(${JSON.stringify(records)})
             AS record("sourceId" text, name text, city text, state state_code, lat double precision, lng double precision)
         ON CONFLICT (source_id) DO UPDATE
-        SET (name, city, state, lat, lng) = (${keptName}, excluded.city, excluded.state, excluded.lat, excluded.lng)
+        SET (name, city, state, lat, lng) = (${mergedName}, excluded.city, excluded.state, excluded.lat, excluded.lng)
         WHERE (ballparks.name, ballparks.city, ballparks.state, ballparks.lat, ballparks.lng)
-            <> (${keptName}, excluded.city, excluded.state, excluded.lat, excluded.lng)
+            <> (${mergedName}, excluded.city, excluded.state, excluded.lat, excluded.lng)
         RETURNING xmax = 0 AS is_new
     `.execute(db);
     return rows;

@@ -42,16 +42,28 @@ export async function selectState(page: Page, stateName: string) {
     await page.getByRole('dialog').getByText(stateName, { exact: true }).click();
 }
 
-/** Scrolls the leaderboard down by `stepPx` at a time until the row with `rank` is mounted. */
+/** FlashList also mounts rows outside the viewport, and can recycle those at any time. */
+function getVisibleRanks(page: Page) {
+    return page.getByTestId('leaderboard').evaluate((list) => {
+        const { top, bottom } = list.getBoundingClientRect();
+        return [...list.querySelectorAll('[aria-label^="Rank "]')]
+            .filter((row) => row.getBoundingClientRect().bottom > top && row.getBoundingClientRect().top < bottom)
+            .map((row) => parseInt(row.ariaLabel?.slice('Rank '.length).replaceAll(',', '') ?? '', 10));
+    });
+}
+
+/** Scrolls the leaderboard by `stepPx` at a time until the row of `rank` is in view. */
 export async function scrollToRank(page: Page, rank: number, stepPx: number, onStep?: () => Promise<void>) {
-    const row = page.getByRole('button', { name: `Rank ${rank.toLocaleString('en-US')},` });
-    await getRows(page).first().hover();
     await expect(async () => {
-        await page.mouse.wheel(0, stepPx);
+        const visibleRanks = await getVisibleRanks(page);
         await onStep?.();
-        await expect(row).toBeAttached({ timeout: 150 });
-    }).toPass({ intervals: [0], timeout: 80_000 });
-    return row;
+        if (visibleRanks.length > 0 && !visibleRanks.includes(rank)) {
+            const offsetPx = Math.max(...visibleRanks) < rank ? stepPx : -stepPx / 2;
+            await page.getByTestId('leaderboard').evaluate((list, top) => list.scrollBy({ top }), offsetPx);
+        }
+        expect(visibleRanks).toContain(rank);
+    }).toPass({ intervals: [100], timeout: 80_000 });
+    return page.getByRole('button', { name: `Rank ${rank.toLocaleString('en-US')},` });
 }
 
 /** Answers GET /leaderboard with `rowCount` generated rows, for a list too long to create through the API. */

@@ -31,6 +31,8 @@ export default defineConfig({
     testMatch: '*.spec.ts',
     testIgnore: '**/screenshots/**',
     forbidOnly: Boolean(process.env.CI),
+    // A test that passes only on its retry is reported as flaky.
+    retries: process.env.CI ? 1 : 0,
     workers: 2,
     timeout: 90_000,
     expect: { timeout: 15_000 },

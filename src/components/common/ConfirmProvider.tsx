@@ -37,7 +37,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         return new Promise((resolve) => setRequest({ ...options, resolve }));
     }, []);
 
-    function resolveRequest(isConfirmed: boolean): void {
+    function settleRequest(isConfirmed: boolean): void {
         setIsVisible(false);
         request?.resolve(isConfirmed);
     }
@@ -55,7 +55,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
             {request && (
                 <Modal
                     visible={isVisible}
-                    onDismiss={() => resolveRequest(false)}
+                    onDismiss={() => settleRequest(false)}
                     contentContainerStyle={[styles.dialog, dialogSize]}
                 >
                     <View role="alertdialog" aria-label={request.title} style={styles.content}>
@@ -68,9 +68,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
                         <Button
                             label={request.confirmLabel}
                             variant={request.destructive ? 'dangerFilled' : 'primary'}
-                            onPress={() => resolveRequest(true)}
+                            onPress={() => settleRequest(true)}
                         />
-                        <Button label={request.cancelLabel ?? 'Cancel'} variant="secondary" onPress={() => resolveRequest(false)} />
+                        <Button label={request.cancelLabel ?? 'Cancel'} variant="secondary" onPress={() => settleRequest(false)} />
                     </View>
                 </Modal>
             )}

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -16,6 +15,7 @@ import { selectNeedsRegistration } from '../../state/session/accountSlice';
 import { sessionEnded } from '../../state/session/sessionSlice';
 import { spacing } from '../../styles';
 import { getErrorText } from '../../utils/errorText';
+import { createFormResolver } from '../../utils/formResolver';
 import { useSignInExit } from './useSignInExit';
 
 const registrationSchema = z.object({
@@ -37,7 +37,7 @@ export function RoleScreen(): ReactElement {
     const { closeSignIn, finishRegistration } = useSignInExit();
     const [updateAccount, updateResult] = useUpdateAccountMutation();
 
-    const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(registrationSchema) });
+    const { control, handleSubmit, formState } = useForm({ resolver: createFormResolver(registrationSchema) });
     const errorText = Object.values(formState.errors)[0]?.message ?? (updateResult.error && getErrorText(updateResult.error));
 
     const submitRegistration = handleSubmit(async (accountUpdate) => {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
@@ -9,6 +8,7 @@ import { ActionBar, BackHeader, Button, InlineError, OfflineBanner, Screen, useT
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { OwnPlayer } from '../../state/api';
 import { getErrorText } from '../../utils/errorText';
+import { createFormResolver } from '../../utils/formResolver';
 import { navigateBack } from '../../utils/navigateBack';
 import { DeletePlayerButton } from './DeletePlayerButton';
 import { PlayerFields } from './PlayerFields';
@@ -21,7 +21,7 @@ export function PlayerForm({ player }: { player?: OwnPlayer }): ReactElement {
     const showToast = useToast();
     const savePlayer = useSavePlayer(player);
     const form = useForm<PlayerFormValues>({
-        resolver: zodResolver(createPlayerFormSchema(seasonYear, player?.birthYear)),
+        resolver: createFormResolver(createPlayerFormSchema(seasonYear, player?.birthYear)),
         defaultValues: getDefaultValues(player),
     });
     const { errors, isDirty, isSubmitting } = form.formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -16,6 +15,7 @@ import type { Draft } from '../../state/drafts/draftSchema';
 import { selectDraft } from '../../state/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { radius } from '../../styles';
+import { createFormResolver } from '../../utils/formResolver';
 import { DraftsGate } from './DraftsGate';
 import { useFieldCenter } from './useFieldCenter';
 
@@ -48,7 +48,7 @@ function AddFieldForm({ draft, header }: { draft: Draft; header: ReactElement })
     const { system } = useAdapters();
     const dispatch = useAppDispatch();
     const defaultValues = getDefaultValues(draft);
-    const { control, handleSubmit, formState } = useForm<FieldValues>({ resolver: zodResolver(fieldSchema), defaultValues });
+    const { control, handleSubmit, formState } = useForm<FieldValues>({ resolver: createFormResolver(fieldSchema), defaultValues });
     const [city, state] = useWatch({ control, name: ['city', 'state'] });
     const { center, nearby, locateDevice } = useFieldCenter(defaultValues.position ?? null, city, state);
     const positionError = formState.errors.position?.message;
